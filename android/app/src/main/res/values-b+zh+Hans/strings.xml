@@ -1,0 +1,3 @@
+<resources>
+  <string name="app_name">"发卡弯"</string>
+</resources>
