@@ -1,0 +1,2 @@
+export type CatalogueError =
+  'compareFull' | 'priceImplausible' | 'onRoadBelowBare' | 'purchaseDateOutside';

@@ -1,0 +1,1 @@
+export type MediaError = 'fileTooLarge' | 'fileUnsupported' | 'quotaReached' | 'uploadFailed';
