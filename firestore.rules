@@ -1,0 +1,206 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. The server writes through the Admin SDK, past these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Who is asking
+
+    function account() {
+      return get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data;
+    }
+
+    // A token outlives a suspension or deletion by up to an hour, so the account decides.
+    function isRider() {
+      return request.auth != null
+        && account().status == 'active'
+        && request.auth.token.auth_time * 1000 >= account().validAfter.toMillis();
+    }
+
+    function isVerified() {
+      return isRider()
+        && (request.auth.token.get('email_verified', false) == true
+          || request.auth.token.get('phone_number', null) != null);
+    }
+
+    function isSelf(uid) {
+      return request.auth != null && request.auth.uid == uid && isRider();
+    }
+
+    function hasRole(role) {
+      return request.auth != null && request.auth.token.get('role', '') == role
+        && isRider() && account().role == role;
+    }
+
+    // For ids of the form <thing>_<uid>, which say whose a document is even before it exists.
+    function endsWithOwnId(id) {
+      return isSelf(id.split('_')[id.split('_').size() - 1]);
+    }
+
+    // Deleting what is already gone is allowed, so that a retry succeeds.
+    function deletesOwn() {
+      return resource == null ? isRider() : isSelf(resource.data.userId);
+    }
+
+    // What is being written
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    function hasExactly(keys) {
+      return incoming().keys().hasAll(keys) && incoming().keys().hasOnly(keys);
+    }
+
+    function changesOnly(keys) {
+      return incoming().diff(resource.data).affectedKeys().hasOnly(keys);
+    }
+
+    function isText(value, min, max) {
+      return value is string && value.trim().size() >= min && value.size() <= max;
+    }
+
+    function isWhole(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,159}');
+    }
+
+    // Rules cannot loop, so the list is joined. Splitting it again proves that it held plain strings.
+    function isListOf(values, pattern, max) {
+      return values is list && values.size() <= max
+        && (values.size() == 0
+          || (values.join(' ').split(' ') == values
+            && (values.join(' ') + ' ').matches('(' + pattern + ' )+')));
+    }
+
+    function isIdList(values, max) {
+      return isListOf(values, '[A-Za-z0-9_-]{1,160}', max);
+    }
+
+    function areOwnPhotos(urls, max) {
+      return isListOf(urls, 'public/' + request.auth.uid + '/[A-Za-z0-9-]{1,64}', max);
+    }
+
+    // Nobody downloads a whole public collection in one query.
+    function isPaged() {
+      return request.query.limit <= 100;
+    }
+
+    function modelExists(id) {
+      return isId(id) && exists(/databases/$(database)/documents/models/$(id));
+    }
+
+    // Catalogue
+
+    match /brands/{id} {
+      allow get;
+    }
+
+    match /models/{id} {
+      allow get;
+    }
+
+    match /catalogue/{id} {
+      allow get;
+    }
+
+    match /catalogueParts/{id} {
+      allow get;
+    }
+
+    match /rankings/{id} {
+      allow get;
+    }
+
+    match /reviews/{id} {
+      function hasValidContent() {
+        return isWhole(incoming().rating, 1, 5)
+          && isText(incoming().text, 1, 2000)
+          && areOwnPhotos(incoming().photoUrls, 9)
+          && incoming().updatedAt == request.time;
+      }
+
+      allow get;
+      allow list: if isPaged();
+      allow create: if isSelf(incoming().userId) && isVerified()
+        && hasExactly(['modelId', 'userId', 'rating', 'text', 'photoUrls', 'createdAt', 'updatedAt'])
+        && id == incoming().modelId + '_' + request.auth.uid
+        && modelExists(incoming().modelId)
+        && incoming().createdAt == request.time
+        && hasValidContent();
+      allow update: if isSelf(resource.data.userId)
+        && changesOnly(['rating', 'text', 'photoUrls', 'updatedAt'])
+        && hasValidContent();
+      allow delete: if deletesOwn();
+    }
+
+    match /priceReports/{id} {
+      allow get: if endsWithOwnId(id);
+    }
+
+    // Accounts
+
+    // Readable on a dead session too: it is how the app learns that the session is dead.
+    match /accounts/{uid} {
+      allow get: if request.auth != null && (request.auth.uid == uid || hasRole('staff'));
+    }
+
+    match /users/{uid} {
+      allow get;
+      allow list: if isPaged();
+      allow update: if isSelf(uid)
+        && changesOnly(['displayName', 'city', 'avatarUrl'])
+        && isText(incoming().displayName, 1, 24)
+        && incoming().city.matches('[0-9]{6}')
+        && (incoming().avatarUrl == null || areOwnPhotos([incoming().avatarUrl], 1));
+    }
+
+    match /preferences/{uid} {
+      allow get: if isSelf(uid);
+      allow update: if isSelf(uid)
+        && changesOnly(['language', 'mutedKinds'])
+        && incoming().language in ['zh', 'en']
+        && isIdList(incoming().mutedKinds, 20);
+    }
+
+    match /favourites/{uid} {
+      allow get: if isSelf(uid);
+      allow create, update: if isSelf(uid)
+        && incoming().keys().hasOnly(['model'])
+        && isIdList(incoming().get('model', []), 200);
+    }
+
+    match /bikes/{id} {
+      function hasValidContent() {
+        return modelExists(incoming().modelId)
+          && isText(incoming().nickname, 0, 24)
+          && (incoming().year == null || isWhole(incoming().year, 1900, 2100))
+          && (incoming().km == null || isWhole(incoming().km, 0, 2000000));
+      }
+
+      allow get;
+      allow list: if isPaged();
+      allow create: if isSelf(incoming().userId)
+        && hasExactly(['userId', 'modelId', 'nickname', 'year', 'km', 'createdAt'])
+        && incoming().createdAt == request.time
+        && hasValidContent();
+      allow update: if isSelf(resource.data.userId)
+        && changesOnly(['modelId', 'nickname', 'year', 'km'])
+        && hasValidContent();
+      allow delete: if deletesOwn();
+    }
+
+    match /passkeys/{id} {
+      allow read: if isSelf(resource.data.userId);
+    }
+
+    // Inbox
+
+    match /notices/{id} {
+      allow read: if isSelf(resource.data.userId);
+    }
+  }
+}

@@ -1,0 +1,8 @@
+import { accountsArea } from './accounts/area';
+import { catalogueArea } from './catalogue/area';
+import type { Area } from './core/server';
+import { inboxArea } from './inbox/area';
+import { mediaArea } from './media/area';
+
+/** In the order of their erasure steps: the last three clear up after the others. */
+export const AREAS: readonly Area[] = [catalogueArea, inboxArea, accountsArea, mediaArea];
