@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { profileContentSchema, type Profile } from '../../../domain/accounts/profile';
+import { mediaUrlSchema } from '../../../domain/media/media';
+import { readProfile, saveProfile } from '../../services/accounts/profiles';
+import { useLoad, type Loadable } from '../data/useLoad';
+import { useSubmitForm, type FormOf } from '../forms/useSubmitForm';
+import { useFinish } from '../useFinish';
+import { useLocale } from '../useLocale';
+
+const profileFormSchema = profileContentSchema.extend({ avatar: z.array(mediaUrlSchema).max(1) });
+
+export function useProfile(uid: string): Loadable<Profile> {
+  return useLoad({ key: ['profile', uid], load: () => readProfile(uid) });
+}
+
+export function useProfileForm({
+  id,
+  displayName,
+  city,
+  avatarUrl,
+}: Profile): FormOf<typeof profileFormSchema> {
+  const { t } = useLocale();
+  return useSubmitForm({
+    schema: profileFormSchema,
+    initial: { displayName, city, avatar: avatarUrl ? [avatarUrl] : [] },
+    draft: { title: t('accounts.editProfile') },
+    send: ({ avatar, ...content }) => saveProfile(id, { ...content, avatarUrl: avatar[0] ?? null }),
+    refresh: [['profile', id], ['reviews']],
+    onDone: useFinish(t('common.saved')),
+  });
+}

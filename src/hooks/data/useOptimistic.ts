@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import { checkOnline } from '../../stores/connection';
+import { showToast } from '../../stores/overlays';
+import { queryClient } from '../../stores/queries';
+import { errorText } from '../../utils/errorText';
+import type { LoadOptions } from './useLoad';
+
+type Change<Data> = (show: (current: Data) => Data, save: () => Promise<unknown>) => void;
+
+/** Shows a change at once in whatever is loaded under `key`, and takes it back if saving fails. */
+export function useOptimistic<Data>({ key }: Pick<LoadOptions, 'key'>): Change<Data> {
+  const loaded = { queryKey: key };
+  const { mutate } = useMutation({
+    mutationKey: key,
+    // Quick taps are saved in the order in which they were made.
+    scope: { id: String(key) },
+    mutationFn: async ([, save]: Parameters<Change<Data>>) => {
+      checkOnline();
+      await save();
+    },
+    async onMutate([show]) {
+      await queryClient.cancelQueries(loaded);
+      const before = queryClient.getQueriesData<Data>(loaded);
+      queryClient.setQueriesData<Data>(loaded, current =>
+        current === undefined ? current : show(current),
+      );
+      return before;
+    },
+    onError(error, _, before) {
+      before?.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));
+      showToast(errorText(error), 'bad');
+    },
+    onSettled() {
+      if (queryClient.isMutating({ mutationKey: key }) === 1)
+        void queryClient.invalidateQueries(loaded);
+    },
+  });
+  return (...change) => mutate(change);
+}

@@ -1,0 +1,32 @@
+import { once } from 'es-toolkit/function';
+import { useEffect, useState } from 'react';
+import { deviceLanguage, i18n } from '../locales/i18n';
+import { connectFirebase } from '../services/firebase/clients';
+import { followConnection } from '../stores/connection';
+import { deviceSettings } from '../stores/device';
+import { restoreDeviceStores } from '../stores/kept';
+import { startSession } from '../stores/session';
+import type { Platform } from '../types/platform';
+
+function applyLanguage(): void {
+  const language = deviceSettings.getState().language ?? deviceLanguage();
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}
+
+const startUp = once(async (platform: Platform): Promise<void> => {
+  connectFirebase(platform.firebase);
+  followConnection(platform);
+  await restoreDeviceStores();
+  applyLanguage();
+  deviceSettings.subscribe(applyLanguage);
+  await startSession(() => void platform.alerts.clear());
+});
+
+/** Says when what the phone keeps has been read. It never waits for the network. */
+export function useStartUp(platform: Platform): boolean {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    void startUp(platform).then(() => setReady(true));
+  }, [platform]);
+  return ready;
+}

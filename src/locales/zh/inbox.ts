@@ -1,0 +1,10 @@
+export const inbox = {
+  title: '通知',
+  unread: '未读',
+  empty: '还没有通知',
+  permission: '系统通知权限',
+  mutedHint: '关闭后不再弹出提醒，也不发邮件或短信，通知列表里仍可查看。',
+  kinds: {
+    account: '账号与安全',
+  },
+};

@@ -1,0 +1,24 @@
+import type { ErrorCode } from '../../../domain/core/errors';
+import { accounts, accountsErrors } from './accounts';
+import { catalogue, catalogueErrors } from './catalogue';
+import { common, commonErrors } from './common';
+import { home } from './home';
+import { inbox } from './inbox';
+import { legal } from './legal';
+import { media, mediaErrors } from './media';
+
+export const zh = {
+  accounts,
+  catalogue,
+  common,
+  home,
+  inbox,
+  legal,
+  media,
+  errors: {
+    ...accountsErrors,
+    ...catalogueErrors,
+    ...commonErrors,
+    ...mediaErrors,
+  } satisfies Record<ErrorCode, string>,
+};

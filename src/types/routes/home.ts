@@ -1,0 +1,6 @@
+export type HomeRoutes = {
+  Home: undefined;
+  Search: undefined;
+  Photos: { urls: string[]; index: number };
+  NotFound: undefined;
+};

@@ -1,0 +1,15 @@
+import type { AccountsRoutes } from './accounts';
+import type { CatalogueRoutes } from './catalogue';
+import type { HomeRoutes } from './home';
+
+/** Every route and its params. A route with a link takes only strings, since a path holds no more. */
+export type Routes = HomeRoutes & CatalogueRoutes & AccountsRoutes;
+
+/** A route that opens with no params. */
+export type PlainRoute = {
+  [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;
+}[keyof Routes];
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: { params: Routes[Name] };
+}
