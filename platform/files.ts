@@ -1,0 +1,52 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { PHOTO_EDGES } from '../domain/media/media';
+import type { DeviceFiles, KeptFile } from '../src/types/media';
+
+// iOS moves the documents folder on an update, so a kept file is known by its id and never by its path.
+const folder = (): Directory => new Directory(Paths.document, 'picked');
+const fileOf = (id: string): File => new File(folder(), id);
+
+/** The picker may give HEIC, in a folder that the system purges, so a JPEG is made and kept. */
+async function keepAsJpeg({ uri, width, height }: ImagePickerAsset): Promise<KeptFile> {
+  const editing = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > PHOTO_EDGES.full)
+    editing.resize(width > height ? { width: PHOTO_EDGES.full } : { height: PHOTO_EDGES.full });
+  const jpeg = await (
+    await editing.renderAsync()
+  ).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+
+  const id = randomUUID();
+  folder().create({ idempotent: true });
+  await new File(jpeg.uri).move(fileOf(id));
+  return { id, bytes: fileOf(id).size };
+}
+
+export const phoneFiles: DeviceFiles = {
+  async pickPhotos(limit) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+    });
+    const kept: KeptFile[] = [];
+    // One at a time: a dozen decoded photos would not fit in memory together.
+    for (const asset of assets ?? []) kept.push(await keepAsJpeg(asset));
+    return kept;
+  },
+  uriOf: ({ id }) => Promise.resolve(fileOf(id).uri),
+  upload: ({ id }, { url, headers, signal, onProgress }) =>
+    fileOf(id).upload(url, {
+      httpMethod: 'PUT',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    }),
+  forget({ id }) {
+    if (fileOf(id).exists) fileOf(id).delete();
+    return Promise.resolve();
+  },
+};

@@ -1,0 +1,28 @@
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { useGo } from '../../hooks/useGo';
+import { useLocale } from '../../hooks/useLocale';
+import type { PlainRoute } from '../../types/routes';
+import { TileGrid } from '../ui';
+
+const CATEGORIES: { route: PlainRoute; icon: LucideIcon; label: ParseKeys }[] = [
+  { route: 'NewBikes', icon: Motorbike, label: 'catalogue.newBikes' },
+  { route: 'Electric', icon: Zap, label: 'catalogue.electric' },
+];
+
+export function CategoryTiles(): ReactNode {
+  const { t } = useLocale();
+  const go = useGo();
+  return (
+    <TileGrid
+      tiles={CATEGORIES.map(({ route, icon, label }) => ({
+        icon,
+        label: t(label),
+        onPress: () => go.navigate(route),
+      }))}
+    />
+  );
+}

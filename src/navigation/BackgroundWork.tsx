@@ -1,0 +1,41 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { usePlatform } from '../context/platform';
+import { useMailLanguage } from '../hooks/accounts/usePreferences';
+import { useHasAccess, useOwner } from '../hooks/accounts/useSession';
+import { useAlertLinks, useNoticeAlerts } from '../hooks/inbox/useAlerts';
+import { signInPrompt } from '../stores/session';
+import { forgetUnusedFiles } from '../stores/uploads';
+import type { Routes } from '../types/routes';
+import { ROUTES } from './routes';
+
+function useSignInOnExpiry(): void {
+  const container = use(NavigationContainerRefContext);
+  const expired = useStore(signInPrompt, state => state.expired);
+  useEffect(() => {
+    if (!expired || !container) return;
+    // A screen that needs an account already shows sign-in in its own place.
+    const prompt = (): void => {
+      if (!ROUTES[container.getCurrentRoute()?.name as keyof Routes].access)
+        container.navigate('SignIn');
+    };
+    return container.isReady() ? prompt() : container.addListener('ready', prompt);
+  }, [expired, container]);
+}
+
+function RiderWork({ uid }: { uid: string }): null {
+  const { files } = usePlatform();
+  useEffect(() => void forgetUnusedFiles(files, uid), [files, uid]);
+  useNoticeAlerts();
+  useMailLanguage();
+  return null;
+}
+
+/** What goes on whichever screen is open. */
+export function BackgroundWork(): ReactNode {
+  const uid = useOwner();
+  useSignInOnExpiry();
+  useAlertLinks();
+  return useHasAccess('rider') && <RiderWork key={uid} uid={uid} />;
+}

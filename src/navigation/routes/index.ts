@@ -1,0 +1,11 @@
+import type { Routes } from '../../types/routes';
+import type { RouteTable } from '../routeTable';
+import { accountsRoutes } from './accounts';
+import { catalogueRoutes } from './catalogue';
+import { homeRoutes } from './home';
+
+export const ROUTES: RouteTable<Routes> = {
+  ...homeRoutes,
+  ...catalogueRoutes,
+  ...accountsRoutes,
+};

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { MostViewed } from '../../components/catalogue/MostViewed';
+import { NewestModels } from '../../components/catalogue/NewestModels';
+import { CategoryTiles } from '../../components/home/CategoryTiles';
+import { CityHeadline } from '../../components/home/CityHeadline';
+import { SearchEntry } from '../../components/home/SearchEntry';
+import { Screen } from '../../components/ui';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+
+export function HomeScreen(): ReactNode {
+  // Home does not wait for the catalogue, but fetches it so that search is ready, offline too.
+  useCatalogue();
+  return (
+    <Screen heading={<SearchEntry />}>
+      <CityHeadline />
+      <CategoryTiles />
+      <NewestModels />
+      <MostViewed />
+    </Screen>
+  );
+}
