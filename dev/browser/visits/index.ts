@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+import type { Language } from '../../../domain/core/language';
+import { en } from '../../../src/locales/en';
+import { zh } from '../../../src/locales/zh';
+import type { Routes } from '../../../src/types/routes';
+import { settled } from '../browser';
+import { accountsVisits } from './accounts';
+import { catalogueVisits } from './catalogue';
+import type { Visit, Visits } from './visit';
+
+const visits: Visits<Routes> = {
+  ...catalogueVisits,
+  ...accountsVisits,
+};
+
+export const VISITS = Object.entries<Visit>(visits);
+
+export async function makeVisit(page: Page, visit: Visit, language: Language): Promise<void> {
+  await page.goto(visit.path);
+  await visit.steps?.(page, language === 'zh' ? zh : en);
+  await settled(page);
+}

@@ -1,0 +1,33 @@
+type BrandRow = [
+  id: string,
+  name: string,
+  nameEn: string,
+  country: string,
+  colour: string,
+  monogram: string,
+  ...aliases: string[],
+];
+
+export const DEMO_BRANDS: BrandRow[] = [
+  ['cfmoto', '春风', 'CFMOTO', 'CN', '#19B9D4', 'CF', '春风动力'],
+  ['qjmotor', '钱江', 'QJMOTOR', 'CN', '#E5484D', 'QJ'],
+  ['voge', '无极', 'VOGE', 'CN', '#E8B931', 'VG', '隆鑫'],
+  ['haojue', '豪爵', 'Haojue', 'CN', '#5B8DEF', 'HJ'],
+  ['zontes', '升仕', 'ZONTES', 'CN', '#7FD1AE', 'ZT'],
+  ['kove', '凯越', 'KOVE', 'CN', '#3CCFB4', 'KV'],
+  ['benda', '奔达', 'Benda', 'CN', '#C9A27A', 'BD'],
+  ['honda', '本田', 'Honda', 'JP', '#F0525A', 'H'],
+  ['yamaha', '雅马哈', 'Yamaha', 'JP', '#6C8CFF', 'Y'],
+  ['kawasaki', '川崎', 'Kawasaki', 'JP', '#72D13D', 'K'],
+  ['suzuki', '铃木', 'Suzuki', 'JP', '#58A6FF', 'S'],
+  ['bmw', '宝马', 'BMW', 'DE', '#8FC1F5', 'B'],
+  ['ducati', '杜卡迪', 'Ducati', 'IT', '#FF5A4F', 'D'],
+  ['ktm', 'KTM', 'KTM', 'AT', '#FF8A2B', 'KT'],
+  ['triumph', '凯旋', 'Triumph', 'GB', '#D5D9E2', 'T'],
+  ['harley', '哈雷戴维森', 'Harley-Davidson', 'US', '#F59E4B', 'HD'],
+  ['vespa', '维士帕', 'Vespa', 'IT', '#9ADBC6', 'V', '比亚乔'],
+  ['niu', '小牛', 'NIU', 'CN', '#FF6B6B', 'N'],
+  ['ninebot', '九号', 'Ninebot', 'CN', '#C3C9D6', '9', '9号'],
+  ['zeeho', '极核', 'ZEEHO', 'CN', '#B5E853', 'Z'],
+  ['yadea', '雅迪', 'Yadea', 'CN', '#FF9350', 'YD'],
+];

@@ -1,0 +1,18 @@
+import type { Server } from '../../functions/src/core/server';
+import type { StandIns } from '../functions/standIns';
+import { seedAccounts } from './accounts/seedAccounts';
+import { seedCatalogue } from './catalogue/seedCatalogue';
+import { seedOwners } from './catalogue/seedOwners';
+import { createPictures } from './pictures';
+import { seededRandom } from './random';
+import type { Seeding } from './seeding';
+
+const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [seedAccounts, seedCatalogue, seedOwners];
+
+export async function seedDemo(
+  emulated: StandIns & { server: Server },
+  photoFolder?: string,
+): Promise<void> {
+  const pictures = createPictures(emulated.server, photoFolder);
+  for (const seed of SEEDS) await seed({ ...emulated, pictures, random: seededRandom(2027) });
+}

@@ -1,0 +1,38 @@
+import { initializeApp } from 'firebase/app';
+import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { functionsMediaStore } from '../../platform/functionsMediaStore';
+import { idToken } from '../../src/services/accounts/session';
+import { call } from '../../src/services/firebase/call';
+import { showToast } from '../../src/stores/overlays';
+import type { Platform } from '../../src/types/platform';
+import { emulatorSettings, onEmulators } from '../emulatorClients';
+import { browserConnection } from './airplaneMode';
+import { browserAlerts } from './alerts';
+import { browserFiles } from './files';
+import { Pager } from './Pager';
+import { browserPasskeys } from './passkeys';
+import { ports } from './ports';
+
+export function browserPlatform(): Platform {
+  const { projectId, apiKey, region, linkOrigin, mediaAddress } = emulatorSettings(ports);
+  const app = initializeApp({ projectId, apiKey });
+  const auth = initializeAuth(app, { persistence: browserLocalPersistence });
+  const firebase = onEmulators(
+    { auth, db: getFirestore(app), functions: getFunctions(app, region) },
+    ports,
+  );
+  return {
+    firebase,
+    watchConnection: browserConnection(firebase),
+    linkOrigin,
+    media: functionsMediaStore(mediaAddress, browserFiles, { call, idToken }),
+    files: browserFiles,
+    alerts: browserAlerts(),
+    passkeys: browserPasskeys,
+    Pager,
+    share: ({ url }) => Promise.resolve(showToast(`A phone would now share ${url}`)),
+    openSettings: () => Promise.resolve(showToast('A phone would now open its settings')),
+  };
+}

@@ -1,0 +1,24 @@
+import { signInWithPassword } from '../../src/services/accounts/signIn';
+import { sessionStore } from '../../src/stores/session';
+import { DEMO_PASSWORD, demoEmail } from '../logins';
+import { setAirplaneMode } from './airplaneMode';
+
+/** What the dev panel, the journeys and the screenshots can ask of the running preview. */
+export const devHandle = {
+  setAirplaneMode,
+  async signIn(uid: string): Promise<void> {
+    const arrived = new Promise<void>(resolve => {
+      const stop = sessionStore.subscribe(
+        ({ identity }) => identity?.uid === uid && resolve(stop()),
+      );
+    });
+    await signInWithPassword({ email: demoEmail(uid), password: DEMO_PASSWORD });
+    await arrived;
+  },
+};
+
+declare global {
+  interface Window {
+    hairpinDev: typeof devHandle;
+  }
+}
