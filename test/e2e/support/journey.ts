@@ -1,0 +1,45 @@
+import { test as base, expect } from '@playwright/test';
+import { contextOptions } from '../../../dev/browser/browser';
+import { control } from '../../../dev/control';
+import { emulatedServer } from '../../../dev/functions/emulatedServer';
+import { callAs } from '../../../dev/seed/seeding';
+import { currentPorts } from '../../../dev/stack/environment';
+import { makersFor } from '../../support/makers';
+import { Phone } from './Phone';
+
+const ports = currentPorts();
+const { server } = emulatedServer(ports);
+
+/**
+ * The back end that all journeys share while they run side by side. A journey makes its own
+ * riders and things, backdates those, and leaves the demo data and the server's clock alone.
+ */
+export const backEnd = {
+  server,
+  ...makersFor(server),
+  call: (identity, contract, input) => callAs(server, identity, contract, input),
+  runJobs: () => control(ports, { jobs: ['minute', 'hour'] }),
+  sentTo: async (address: string) =>
+    (await control(ports)).outbox.filter(message => message.to === address),
+};
+
+export const test = base.extend<{ phone: Phone; newPhone: () => Promise<Phone> }>({
+  async phone({ page }, use) {
+    const phone = new Phone(page);
+    await use(phone);
+    expect(phone.undeclaredErrors()).toEqual([]);
+  },
+
+  async newPhone({ browser }, use) {
+    const phones: Phone[] = [];
+    await use(async () => {
+      phones.push(new Phone(await browser.newPage(contextOptions())));
+      return phones.at(-1);
+    });
+    const errors = phones.flatMap(phone => phone.undeclaredErrors());
+    await Promise.all(phones.map(phone => phone.page.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

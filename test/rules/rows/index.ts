@@ -1,0 +1,8 @@
+import { accountsRows } from './accounts';
+import { catalogueRows } from './catalogue';
+
+export const ROWS = [
+  // One list per area.
+  ...catalogueRows,
+  ...accountsRows,
+];
