@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Identity } from '../../domain/accounts/account';
 import type { Contract } from '../../domain/core/contract';
@@ -20,11 +21,12 @@ export async function writeAll(
   { db }: Server,
   docs: Iterable<readonly [path: string, fields: object]>,
 ): Promise<void> {
-  const writer = db.bulkWriter({ throttling: false });
-  await Promise.all([
-    ...Array.from(docs, ([path, fields]) => writer.set(db.doc(path), stored(fields))),
-    writer.close(),
-  ]);
+  // The emulator hangs on a commit over 4 MiB, and times out under thousands at once.
+  for (const some of chunk([...docs], 250)) {
+    const batch = db.batch();
+    some.forEach(([path, fields]) => batch.set(db.doc(path), stored(fields)));
+    await batch.commit();
+  }
 }
 
 /** Makes a call through the server's one way in, as a rider or signed out. */
