@@ -197,6 +197,12 @@ service cloud.firestore {
       allow read: if isSelf(resource.data.userId);
     }
 
+    // Staff
+
+    match /auditLog/{id} {
+      allow read: if hasRole('staff');
+    }
+
     // Inbox
 
     match /notices/{id} {

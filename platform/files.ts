@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
@@ -9,7 +10,15 @@ import type { DeviceFiles, KeptFile } from '../src/types/media';
 const folder = (): Directory => new Directory(Paths.document, 'picked');
 const fileOf = (id: string): File => new File(folder(), id);
 
-/** The picker may give HEIC, in a folder that the system purges, so a JPEG is made and kept. */
+/** Pickers leave their files in a folder that the system purges. */
+async function keep({ uri }: { uri: string }): Promise<KeptFile> {
+  const id = randomUUID();
+  folder().create({ idempotent: true });
+  await new File(uri).move(fileOf(id));
+  return { id, bytes: fileOf(id).size };
+}
+
+/** An iPhone gives HEIC, which the server cannot read. */
 async function keepAsJpeg({ uri, width, height }: ImagePickerAsset): Promise<KeptFile> {
   const editing = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > PHOTO_EDGES.full)
@@ -18,10 +27,7 @@ async function keepAsJpeg({ uri, width, height }: ImagePickerAsset): Promise<Kep
     await editing.renderAsync()
   ).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
 
-  const id = randomUUID();
-  folder().create({ idempotent: true });
-  await new File(jpeg.uri).move(fileOf(id));
-  return { id, bytes: fileOf(id).size };
+  return keep(jpeg);
 }
 
 export const phoneFiles: DeviceFiles = {
@@ -37,6 +43,8 @@ export const phoneFiles: DeviceFiles = {
     for (const asset of assets ?? []) kept.push(await keepAsJpeg(asset));
     return kept;
   },
+  pickFile: async type => Promise.all(((await getDocumentAsync({ type })).assets ?? []).map(keep)),
+  textOf: ({ id }) => fileOf(id).text(),
   uriOf: ({ id }) => Promise.resolve(fileOf(id).uri),
   upload: ({ id }, { url, headers, signal, onProgress }) =>
     fileOf(id).upload(url, {

@@ -11,8 +11,8 @@ import { checkPrerequisites } from '../stack/prerequisites';
 import { main, Stop } from '../stack/processes';
 
 main(async () => {
-  const { photos, phone } = parseArgs({
-    options: { photos: { type: 'string' }, phone: { type: 'boolean' } },
+  const { photos, phone, empty } = parseArgs({
+    options: { photos: { type: 'string' }, phone: { type: 'boolean' }, empty: { type: 'boolean' } },
   }).values;
   if (photos && !existsSync(photos)) throw new Stop(`--photos: there is no folder ${photos}`);
   const ports = currentPorts();
@@ -20,6 +20,7 @@ main(async () => {
   await checkPrerequisites();
   await startDemoStack({
     photos,
+    empty,
     watch: true,
     serveApp: () => (phone ? startMetro('phone') : startMetro('web').then(warmWebBundle)),
   });

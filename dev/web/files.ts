@@ -37,6 +37,8 @@ const objectUrlOf = memoize(async (id: string) => URL.createObjectURL(await blob
 
 export const browserFiles: DeviceFiles = {
   pickPhotos: limit => pick('image/*', limit),
+  pickFile: type => pick(type, 1),
+  textOf: async ({ id }) => (await blobOf(id)).text(),
   uriOf: ({ id }) => objectUrlOf(id),
   async upload({ id }, { url, headers, signal, onProgress }) {
     const blob = await blobOf(id);

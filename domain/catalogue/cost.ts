@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amountField, orBlank, percentField } from '../input/fields';
+import { amountField, measureField, orBlank } from '../input/fields';
 
 export const COST_DEFAULTS = {
   taxPercent: 10,
@@ -15,11 +15,13 @@ export const STATUTORY_TAX_ABOVE_CC = 150;
 const MAX_PRICE = 10_000_000;
 const MAX_CC = 10_000;
 
+const percent = measureField(100, '%');
+
 export const costSchema = z.object({
   price: amountField(1, MAX_PRICE),
   displacement: orBlank(amountField(0, MAX_CC)),
-  taxPercent: percentField(100),
-  vatPercent: percentField(100),
+  taxPercent: percent,
+  vatPercent: percent,
   taxAboveCc: amountField(0, MAX_CC),
   plateFee: orBlank(amountField(0, MAX_PRICE)),
   insurance: orBlank(amountField(0, MAX_PRICE)),
@@ -28,7 +30,7 @@ export type CostTerms = z.output<typeof costSchema>;
 
 export const loanTermsSchema = z.object({
   downPayment: orBlank(amountField(0, MAX_PRICE)),
-  yearlyPercent: percentField(100),
+  yearlyPercent: percent,
   months: amountField(1, 120),
 });
 export type LoanTerms = z.output<typeof loanTermsSchema>;

@@ -1,2 +1,2 @@
 export type CatalogueError =
-  'compareFull' | 'priceImplausible' | 'onRoadBelowBare' | 'purchaseDateOutside';
+  'compareFull' | 'countryUnclear' | 'priceImplausible' | 'onRoadBelowBare' | 'purchaseDateOutside';

@@ -38,6 +38,7 @@ export const brandSchema = z.object({
   /** An ISO 3166 code; `CN` makes a brand domestic. */
   country: z.string(),
   logoUrl: z.string().nullable(),
+  archived: z.boolean().default(false),
 });
 export type Brand = z.infer<typeof brandSchema>;
 
@@ -69,6 +70,7 @@ export const modelSchema = z.object({
   specs: specsSchema,
   photoUrls: z.array(z.string()),
   soundUrls: z.array(z.string()).default([]),
+  archived: z.boolean().default(false),
   viewCount7d: z.int().default(0),
   viewCount30d: z.int().default(0),
   rating: ratingSchema.nullable().default(null),

@@ -15,7 +15,7 @@ export interface ModelCard extends Pick<
   terms: string;
 }
 
-export interface BrandCard extends Omit<Brand, 'aliases'> {
+export interface BrandCard extends Omit<Brand, 'aliases' | 'archived'> {
   terms: string;
 }
 
@@ -73,7 +73,7 @@ export function packModel(model: Model, terms: string): PackedModel {
   ];
 }
 
-function unpackModel(row: PackedModel, brand: BrandCard): ModelCard {
+export function unpackModel(row: PackedModel, brand: BrandCard): ModelCard {
   return {
     id: row[0],
     brandId: row[1],

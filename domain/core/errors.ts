@@ -2,6 +2,7 @@ import type { AccountsError } from '../accounts/errors';
 import type { CatalogueError } from '../catalogue/errors';
 import type { InputError } from '../input/errors';
 import type { MediaError } from '../media/errors';
+import type { StaffError } from '../staff/errors';
 
 type CoreError =
   | 'offline'
@@ -13,7 +14,8 @@ type CoreError =
   | 'busy';
 
 /** Every reason for which Hairpin says no. Each has a sentence under `errors` in both languages. */
-export type ErrorCode = CoreError | InputError | AccountsError | CatalogueError | MediaError;
+export type ErrorCode =
+  CoreError | InputError | AccountsError | CatalogueError | MediaError | StaffError;
 
 export type ErrorValues = Record<string, string | number>;
 

@@ -16,3 +16,7 @@ export interface Named {
 export function nameIn(language: Language, thing: Named): string {
   return (language === 'en' && thing.nameEn) || thing.name;
 }
+
+export function bothNames(thing: Named): Bilingual {
+  return { zh: thing.name, en: nameIn('en', thing) };
+}

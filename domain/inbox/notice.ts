@@ -3,10 +3,12 @@ import { accountNotices } from '../accounts/notices';
 import { contract } from '../core/contract';
 import { idSchema, timeSchema } from '../core/documents';
 import { bilingualSchema, type Language } from '../core/language';
+import { staffNotices } from '../staff/notices';
 import type { NoticeTemplate } from './template';
 
 const templates = {
   ...accountNotices,
+  ...staffNotices,
 };
 
 export type NoticeKey = keyof typeof templates;

@@ -6,7 +6,7 @@ export type InputError =
   | 'amountUnclear'
   | 'amountNotWhole'
   | 'boundsReversed'
-  | 'percentUnclear'
+  | 'figureUnclear'
   | 'mobileInvalid'
   | 'emailInvalid'
   | 'cityUnknown';

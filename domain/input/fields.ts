@@ -34,14 +34,23 @@ export function amountField(min: number, max: number): Typed<number> {
     .pipe(z.number().min(min).max(max).refine(Number.isInteger, because('amountNotWhole')));
 }
 
-export function percentField(max: number): Typed<number> {
+/** A figure that may have decimals, typed with or without its unit, which is a pattern. */
+export function measureField(max: number, unit: string): Typed<number> {
+  const suffix = new RegExp(`\\s*(${unit})$`, 'i');
   return typed
     .transform((value, context) => {
-      const text = String(value).normalize('NFKC').replace('。', '.').replace(/%\s*$/, '').trim();
+      if (typeof value === 'number') return value;
+      const text = value
+        .normalize('NFKC')
+        .trim()
+        .replace(suffix, '')
+        .replace(/。|,(?=\d\d?$)/, '.');
       if (text === '') return reject(context, 'required');
-      return /^(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : reject(context, 'percentUnclear');
+      // Where a thousand is out of range, 1.152 can only be a decimal.
+      if (max < 1000 && /^(\d+\.?\d*|\.\d+)$/.test(text)) return Number(text);
+      return parseAmount(text) ?? reject(context, 'figureUnclear');
     })
-    .pipe(z.number().max(max));
+    .pipe(z.number().min(0).max(max));
 }
 
 /** Lets a typed field stay empty, which reads as null. */
@@ -56,4 +65,14 @@ export function orBlank<Output>(
 
 export function textField(min: number, max: number): z.ZodString {
   return z.string().trim().min(min).max(max);
+}
+
+/** A word that has to be typed before something grave goes ahead. */
+export function confirmationField(word: string): z.ZodString {
+  return z
+    .string()
+    .refine(
+      text => text.normalize('NFKC').trim().toUpperCase() === word,
+      because('confirmationWrong', { word }),
+    );
 }

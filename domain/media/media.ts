@@ -37,6 +37,13 @@ export function parseMediaUrl(url: string): MediaName | null {
   return ownerId && id ? { visibility: visibility as Visibility, ownerId, id } : null;
 }
 
+export function mediaUrlsIn(value: unknown): string[] {
+  if (typeof value === 'string') return MEDIA_URL.test(value) ? [value] : [];
+  return typeof value === 'object' && value !== null
+    ? Object.values(value).flatMap(mediaUrlsIn)
+    : [];
+}
+
 export const mediaUrlSchema = z.string().regex(MEDIA_URL);
 
 /** Says whether an upload is still there and, if so, puts off its sweep. */

@@ -3,6 +3,13 @@ import { catalogueArea } from './catalogue/area';
 import type { Area } from './core/server';
 import { inboxArea } from './inbox/area';
 import { mediaArea } from './media/area';
+import { staffArea } from './staff/area';
 
 /** In the order of their erasure steps: the last three clear up after the others. */
-export const AREAS: readonly Area[] = [catalogueArea, inboxArea, accountsArea, mediaArea];
+export const AREAS: readonly Area[] = [
+  catalogueArea,
+  staffArea,
+  inboxArea,
+  accountsArea,
+  mediaArea,
+];

@@ -1,12 +1,22 @@
 import { once } from 'es-toolkit/function';
+import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
-import { deviceLanguage, i18n } from '../locales/i18n';
+import type { Language } from '../../domain/core/language';
+import { i18n } from '../locales/i18n';
 import { connectFirebase } from '../services/firebase/clients';
 import { followConnection } from '../stores/connection';
 import { deviceSettings } from '../stores/device';
 import { restoreDeviceStores } from '../stores/kept';
 import { startSession } from '../stores/session';
 import type { Platform } from '../types/platform';
+
+/** The first of the rider's languages that Hairpin speaks. */
+function deviceLanguage(): Language {
+  const spoken = getLocales().find(
+    ({ languageCode }) => languageCode === 'zh' || languageCode === 'en',
+  );
+  return spoken?.languageCode === 'zh' ? 'zh' : 'en';
+}
 
 function applyLanguage(): void {
   const language = deviceSettings.getState().language ?? deviceLanguage();

@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import { isRefusal, Refusal } from '../../domain/core/errors';
-import { mediaUrl, parseMediaUrl, type MediaName } from '../../domain/media/media';
+import { mediaUrl, mediaUrlsIn, parseMediaUrl, type MediaName } from '../../domain/media/media';
 import type { DeviceFiles, KeptFile, MediaStore } from '../types/media';
 import { draftsStore } from './drafts';
 import { riderStore } from './kept';
@@ -52,13 +52,6 @@ export function sendPickedFile(media: MediaStore, uid: string, url: string): Pro
   const sending = underWay.get(url) ?? send();
   underWay.set(url, sending);
   return sending;
-}
-
-export function mediaUrlsIn(value: unknown): string[] {
-  if (typeof value === 'string') return parseMediaUrl(value) ? [value] : [];
-  return typeof value === 'object' && value !== null
-    ? Object.values(value).flatMap(mediaUrlsIn)
-    : [];
 }
 
 /** Asks the server to delete uploads that a document has let go of. Its sweep catches any that this misses. */

@@ -16,6 +16,9 @@ export interface FileUpload {
 export interface DeviceFiles {
   /** Gives no files if the rider cancels. */
   pickPhotos(limit: number): Promise<KeptFile[]>;
+  /** One file of a MIME type such as `audio/*`, or none. */
+  pickFile(type: string): Promise<KeptFile[]>;
+  textOf(file: KeptFile): Promise<string>;
   uriOf(file: KeptFile): Promise<string>;
   /** Sends the file as the body of a PUT. It rejects only if no answer came. */
   upload(file: KeptFile, request: FileUpload): Promise<{ status: number; body: string }>;

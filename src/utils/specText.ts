@@ -3,7 +3,7 @@ import type { Spec, SpecFigure, Specified } from '../../domain/catalogue/specShe
 import { groupDigits, yuan } from '../../domain/core/figures';
 import { dotted } from './text';
 
-const UNITS: Record<Exclude<SpecFigure, 'suggestedPrice'>, string> = {
+export const UNITS: Record<Exclude<SpecFigure, 'suggestedPrice'>, string> = {
   displacement: ' cc',
   cylinders: '',
   powerKw: ' kW',

@@ -6,11 +6,13 @@ import type { Routes } from '../../../src/types/routes';
 import { settled } from '../browser';
 import { accountsVisits } from './accounts';
 import { catalogueVisits } from './catalogue';
+import { staffVisits } from './staff';
 import type { Visit, Visits } from './visit';
 
 const visits: Visits<Routes> = {
   ...catalogueVisits,
   ...accountsVisits,
+  ...staffVisits,
 };
 
 export const VISITS = Object.entries<Visit>(visits);

@@ -1,13 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { UserIdentifier, UserRecord } from 'firebase-admin/auth';
-import type { Account, Role } from '../../../domain/accounts/account';
+import type { Transaction } from 'firebase-admin/firestore';
+import { accountSchema, type Account, type Role } from '../../../domain/accounts/account';
 import { Refusal } from '../../../domain/core/errors';
 import { SECOND } from '../../../domain/core/time';
-import type { Server } from '../core/server';
-import { amend } from '../core/store';
+import type { Backend, Server } from '../core/server';
+import { amend, parseDoc } from '../core/store';
 
 export async function findUser(
-  { auth }: Server,
+  { auth }: Backend,
   by: UserIdentifier,
 ): Promise<UserRecord | undefined> {
   return (await auth.getUsers([by])).users[0];
@@ -35,24 +36,51 @@ export async function mintToken(server: Server, uid: string): Promise<{ token: s
   return { token: await server.auth.createCustomToken(uid) };
 }
 
-/** The claim goes first: the app refreshes its token when it sees the account change. */
-export async function setRole({ auth, db }: Server, uid: string, role: Role): Promise<void> {
-  await auth.setCustomUserClaims(uid, { role });
-  await db
-    .batch()
-    .update(db.doc(`accounts/${uid}`), { role })
-    .update(db.doc(`users/${uid}`), { role })
-    .commit();
+/** Runs in the transaction of a change, unless it was made already. It may read, refuse, and then write. */
+type Alongside = (transaction: Transaction) => void | Promise<void>;
+
+async function accountWithin(
+  { db }: Backend,
+  transaction: Transaction,
+  uid: string,
+): Promise<Account> {
+  const account = parseDoc(await transaction.get(db.doc(`accounts/${uid}`)), accountSchema);
+  if (account.status === 'deleting') throw new Refusal('notFound');
+  return account;
+}
+
+export async function setRole(
+  server: Backend,
+  uid: string,
+  role: Role,
+  alongside?: Alongside,
+): Promise<void> {
+  const { db, auth } = server;
+  await db.runTransaction(async transaction => {
+    if ((await accountWithin(server, transaction, uid)).role === role) return;
+    await alongside?.(transaction);
+    // The app refreshes its token when the account changes, so a new claim has to be there first.
+    // On its own it opens nothing, since every check needs the account to agree.
+    if (role !== 'rider') await auth.setCustomUserClaims(uid, { role });
+    transaction
+      .update(db.doc(`accounts/${uid}`), { role })
+      .update(db.doc(`users/${uid}`), { role });
+  });
+  if (role === 'rider') await auth.setCustomUserClaims(uid, { role });
 }
 
 /** Suspends an account with a reason that the rider sees, or lifts the suspension with null. */
 export async function setSuspension(
-  { db }: Server,
+  server: Server,
   uid: string,
   reason: string | null,
+  alongside?: Alongside,
 ): Promise<void> {
-  await amend(db.doc(`accounts/${uid}`), (account): Partial<Account> => {
-    if (!account.exists || account.get('status') === 'deleting') throw new Refusal('notFound');
-    return { status: reason === null ? 'active' : 'suspended', statusReason: reason };
+  const status = reason === null ? 'active' : 'suspended';
+  await server.db.runTransaction(async transaction => {
+    if ((await accountWithin(server, transaction, uid)).status === status) return;
+    await alongside?.(transaction);
+    transaction.update(server.db.doc(`accounts/${uid}`), { status, statusReason: reason });
   });
+  for (const area of server.areas) await area.onSuspension?.(server, uid, reason !== null);
 }

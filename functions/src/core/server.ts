@@ -33,11 +33,15 @@ export interface BlobStore {
   removeGroup(group: string): Promise<void>;
 }
 
-/** Everything that handlers, jobs and triggers depend on. An entry point builds it. */
-export interface Server {
+/** The project's data, which is all that an operator's command needs. */
+export interface Backend {
   db: Firestore;
   auth: Auth;
   now(): number;
+}
+
+/** Everything that handlers, jobs and triggers depend on. An entry point builds it. */
+export interface Server extends Backend {
   settings: Settings;
   senders: Partial<Record<Channel, Sender>>;
   blobs: BlobStore;
@@ -93,6 +97,8 @@ export interface Area {
   jobs?: readonly Job[];
   triggers?: readonly Trigger[];
   mediaFields?: readonly MediaField[];
+  /** Takes a suspended rider's offers out of sight, or brings them back. It may run again. */
+  onSuspension?(server: Server, uid: string, suspended: boolean): Promise<void>;
   /** Throws a refusal that names what must finish before the rider may delete their account. */
   checkErasable?(server: Server, uid: string): Promise<void>;
   /** Removes or anonymises what the area holds of a rider. It may run again after an interruption. */

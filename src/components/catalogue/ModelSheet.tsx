@@ -1,16 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { modelTitle, type ModelCard } from '../../../domain/catalogue/published';
 import { searchCatalogue } from '../../../domain/catalogue/search';
 import { yuan } from '../../../domain/core/figures';
-import { space } from '../../constants/theme';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useRanking } from '../../hooks/catalogue/useModel';
 import { useLocale } from '../../hooks/useLocale';
 import { dotted } from '../../utils/text';
-import { Picture } from '../media/Picture';
+import { Thumbnail } from '../media/Picture';
 import {
   EmptyState,
   Loaded,
@@ -37,7 +35,7 @@ function ModelChoices({ onChange, onClose }: ModelSheetProps): ReactNode {
   const choice = (model: ModelCard): ReactNode => (
     <Row
       key={model.id}
-      leading={<Picture url={model.photoUrl} style={styles.thumb} />}
+      leading={<Thumbnail url={model.photoUrl} />}
       label={modelTitle(language, model)}
       detail={dotted(model.year, yuan(model.suggestedPrice))}
       onPress={() => {
@@ -93,7 +91,3 @@ export function ModelField<Typed extends FieldValues, Values>(
   };
   return <PickerField {...field} show={show} sheet={choice => <ModelSheet {...choice} />} />;
 }
-
-const styles = StyleSheet.create({
-  thumb: { width: 60, height: 48, borderRadius: space.sm },
-});

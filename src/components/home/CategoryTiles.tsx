@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Motorbike from 'lucide-react-native/icons/motorbike';
@@ -21,7 +22,7 @@ export function CategoryTiles(): ReactNode {
       tiles={CATEGORIES.map(({ route, icon, label }) => ({
         icon,
         label: t(label),
-        onPress: () => go.navigate(route),
+        onPress: () => go.dispatch(CommonActions.navigate(route)),
       }))}
     />
   );

@@ -1,13 +1,10 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { colors, radii, space } from '../../constants/theme';
-import { usePhotoPicker, type PhotoUse } from '../../hooks/media/usePhotoPicker';
+import { useMediaField, type MediaChoice } from '../../hooks/media/useMediaField';
 import { useLocale } from '../../hooks/useLocale';
-import { uploadProgress } from '../../stores/uploads';
-import { errorText } from '../../utils/errorText';
 import { FieldFrame, Tap, Txt, type FieldProps } from '../ui';
 import { PhotoTile } from './PhotoTile';
 
@@ -16,10 +13,10 @@ export interface PhotoFieldProps<Typed extends FieldValues, Values> extends Fiel
   Values
 > {
   max: number;
-  use?: PhotoUse;
+  use?: MediaChoice['use'];
 }
 
-/** Its value is a list of media URLs. `useSubmitForm` sees to it that they are uploaded before sending. */
+/** `useSubmitForm` sees to it that its photos are uploaded before sending. */
 export function PhotoField<Typed extends FieldValues, Values>({
   control,
   name,
@@ -29,31 +26,22 @@ export function PhotoField<Typed extends FieldValues, Values>({
   use = 'public',
 }: PhotoFieldProps<Typed, Values>): ReactNode {
   const { t } = useLocale();
-  const { field, fieldState } = useController({ control, name });
-  const urls = field.value as string[];
-  const picker = usePhotoPicker(use, picked => field.onChange([...urls, ...picked]));
-  const failure = useStore(uploadProgress, state =>
-    urls.map(url => state[url]).find(progress => progress instanceof Error),
-  );
-
-  const without = (url: string): string[] => urls.filter(other => other !== url);
-  const moveTo = (url: string, index: number): void =>
-    field.onChange([...without(url).slice(0, index), url, ...without(url).slice(index)]);
+  const { urls, pick, retry, remove, moveTo, error } = useMediaField(control, name, {
+    kind: 'photo',
+    use,
+    max,
+  });
 
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message ?? (failure && errorText(failure))}
-    >
+    <FieldFrame label={label} hint={hint} error={error}>
       <View style={styles.grid}>
         {urls.map((url, index) => (
           <View key={url} style={styles.cell}>
             <PhotoTile
               url={url}
               number={index + 1}
-              onRetry={() => picker.retry(url)}
-              onRemove={() => field.onChange(without(url))}
+              onRetry={() => retry(url)}
+              onRemove={() => remove(url)}
               onMoveEarlier={() => moveTo(url, index - 1)}
             />
           </View>
@@ -62,7 +50,7 @@ export function PhotoField<Typed extends FieldValues, Values>({
           <View style={styles.cell}>
             <Tap
               aria-label={t('media.addPhotos', { count: max })}
-              onPress={() => picker.pick(max - urls.length)}
+              onPress={pick}
               style={styles.add}
             >
               <ImagePlus size={24} color={colors.accent} />

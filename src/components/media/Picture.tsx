@@ -3,7 +3,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PhotoSize } from '../../../domain/media/media';
-import { colors } from '../../constants/theme';
+import { colors, space } from '../../constants/theme';
 import { usePictureSource } from '../../hooks/media/usePictureSource';
 import { useOnReconnect } from '../../hooks/data/useConnection';
 
@@ -39,7 +39,13 @@ export function Picture({ url = null, size = 'list', whole, style }: PictureProp
   );
 }
 
+/** A picture at the start of a `Row`. */
+export function Thumbnail({ url }: Pick<PictureProps, 'url'>): ReactNode {
+  return <Picture url={url} style={styles.thumbnail} />;
+}
+
 const styles = StyleSheet.create({
+  thumbnail: { width: 60, height: 48, borderRadius: space.sm },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

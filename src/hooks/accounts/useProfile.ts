@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { profileContentSchema, type Profile } from '../../../domain/accounts/profile';
 import { mediaUrlSchema } from '../../../domain/media/media';
 import { readProfile, saveProfile } from '../../services/accounts/profiles';
@@ -7,7 +6,7 @@ import { useSubmitForm, type FormOf } from '../forms/useSubmitForm';
 import { useFinish } from '../useFinish';
 import { useLocale } from '../useLocale';
 
-const profileFormSchema = profileContentSchema.extend({ avatar: z.array(mediaUrlSchema).max(1) });
+const profileFormSchema = profileContentSchema.extend({ avatarUrl: mediaUrlSchema.nullable() });
 
 export function useProfile(uid: string): Loadable<Profile> {
   return useLoad({ key: ['profile', uid], load: () => readProfile(uid) });
@@ -22,9 +21,9 @@ export function useProfileForm({
   const { t } = useLocale();
   return useSubmitForm({
     schema: profileFormSchema,
-    initial: { displayName, city, avatar: avatarUrl ? [avatarUrl] : [] },
+    initial: { displayName, city, avatarUrl },
     draft: { title: t('accounts.editProfile') },
-    send: ({ avatar, ...content }) => saveProfile(id, { ...content, avatarUrl: avatar[0] ?? null }),
+    send: content => saveProfile(id, content),
     refresh: [['profile', id], ['reviews']],
     onDone: useFinish(t('common.saved')),
   });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { z } from 'zod';
 import type { Passkey } from '../../../domain/accounts/passkeys';
-import { because } from '../../../domain/input/fields';
+import { confirmationField } from '../../../domain/input/fields';
 import { usePlatform } from '../../context/platform';
 import {
   addPasskey,
@@ -40,18 +40,7 @@ export function useDeletionForm(word: string): SubmitForm<Confirmation, Confirma
   const uid = useOwner();
   const { files } = usePlatform();
   return useSubmitForm({
-    schema: useMemo(
-      () =>
-        z.object({
-          word: z
-            .string()
-            .refine(
-              typed => typed.normalize('NFKC').trim().toUpperCase() === word,
-              because('confirmationWrong', { word }),
-            ),
-        }),
-      [word],
-    ),
+    schema: useMemo(() => z.object({ word: confirmationField(word) }), [word]),
     initial: { word: '' },
     // The screen closes with the session, so what follows cannot wait for `onDone`.
     async send() {

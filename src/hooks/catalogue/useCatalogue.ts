@@ -5,7 +5,7 @@ import type { ModelCard } from '../../../domain/catalogue/published';
 import { Refusal } from '../../../domain/core/errors';
 import { MINUTE } from '../../../domain/core/time';
 import { keptPartIds, loadCatalogue } from '../../services/catalogue/catalogue';
-import { readEdition, type Edition } from '../../services/catalogue/models';
+import { readEdition, readModelCard, type Edition } from '../../services/catalogue/models';
 import { checkOnline } from '../../stores/connection';
 import { queryClient } from '../../stores/queries';
 import { useDerived, useLoad, type Loadable } from '../data/useLoad';
@@ -46,9 +46,17 @@ export function useCatalogue(): Loadable<Catalogue> {
   return { data: data?.catalogue, error, reload: refetch };
 }
 
-/** A model's card, once the catalogue is there and if it lists the model. */
+/** A model's card. One that was archived is read on its own, since garages and orders still name it. */
 export function useModelCard(modelId: string | undefined): ModelCard | undefined {
-  return useCatalogue().data?.modelById.get(modelId ?? '');
+  const catalogue = useCatalogue().data;
+  const listed = catalogue?.modelById.get(modelId ?? '');
+  const unlisted = useLoad({
+    key: ['unlistedModel', modelId],
+    shared: true,
+    enabled: !!modelId && !!catalogue && !listed,
+    load: () => readModelCard(modelId ?? ''),
+  });
+  return listed ?? unlisted.data;
 }
 
 export function useModelCards(modelIds: readonly string[]): Loadable<ModelCard[]> {

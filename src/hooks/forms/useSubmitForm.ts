@@ -1,8 +1,9 @@
 import { difference } from 'es-toolkit/array';
 import type { Control, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import { mediaUrlsIn } from '../../../domain/media/media';
 import { usePlatform } from '../../context/platform';
-import { mediaUrlsIn, releaseUploads, settleUploads } from '../../stores/uploads';
+import { releaseUploads, settleUploads } from '../../stores/uploads';
 import { errorText } from '../../utils/errorText';
 import { useOwner } from '../accounts/useSession';
 import { useAction, type ActionOptions } from '../data/useAction';

@@ -125,7 +125,6 @@ export const accounts = {
       'Your profile, photos, rides and everything that you published are deleted for good, and so are the drafts on this phone.',
     kept: 'Completed orders are kept for the other party, without anything that names you.',
     word: 'DELETE',
-    type: 'Type {{word}} to confirm',
     action: 'Delete my account',
     done: 'Your account is deleted',
   },

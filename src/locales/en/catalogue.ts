@@ -198,6 +198,7 @@ export const catalogue = {
 };
 
 export const catalogueErrors = {
+  countryUnclear: 'Enter a two-letter code, such as CN.',
   compareFull: 'The limit is {{max}} models. Remove one to compare another.',
   priceImplausible:
     'It must be between {{min}} and {{max}}, which is 50–150% of the suggested price.',

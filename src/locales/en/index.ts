@@ -6,6 +6,7 @@ import { home } from './home';
 import { inbox } from './inbox';
 import { legal } from './legal';
 import { media, mediaErrors } from './media';
+import { staff, staffErrors } from './staff';
 
 export const en = {
   accounts,
@@ -15,10 +16,12 @@ export const en = {
   inbox,
   legal,
   media,
+  staff,
   errors: {
     ...accountsErrors,
     ...catalogueErrors,
     ...commonErrors,
     ...mediaErrors,
+    ...staffErrors,
   } satisfies Record<ErrorCode, string>,
 };

@@ -9,6 +9,16 @@ export const media = {
   uploading: 'Uploading photo {{number}}',
   retryPhoto: 'Upload photo {{number}} again',
   removePhoto: 'Remove photo {{number}}',
+  audio: {
+    add: 'Add a sound',
+    numbered: 'Sound {{number}}',
+    formats: 'MP3, M4A or WAV, up to {{megabytes}} MB',
+  },
+  video: {
+    add: 'Add a video',
+    numbered: 'Video {{number}}',
+    formats: 'MP4, up to {{megabytes}} MB',
+  },
   moveEarlier: 'Move photo {{number}} earlier',
 };
 

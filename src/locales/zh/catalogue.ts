@@ -189,6 +189,7 @@ export const catalogue = {
 };
 
 export const catalogueErrors = {
+  countryUnclear: '请填写两位字母的代码，如 CN。',
   compareFull: '最多对比 {{max}} 款车型，请先移除一款。',
   priceImplausible: '价格应在 {{min}} 到 {{max}} 之间（指导价的 50%–150%）。',
   onRoadBelowBare: '落地价不能低于裸车价。',

@@ -7,6 +7,12 @@ export const media = {
   uploading: '正在上传第 {{number}} 张照片',
   retryPhoto: '重新上传第 {{number}} 张照片',
   removePhoto: '移除第 {{number}} 张照片',
+  audio: {
+    add: '添加音频',
+    numbered: '音频 {{number}}',
+    formats: 'MP3、M4A 或 WAV，不超过 {{megabytes}} MB',
+  },
+  video: { add: '添加视频', numbered: '视频 {{number}}', formats: 'MP4，不超过 {{megabytes}} MB' },
   moveEarlier: '前移第 {{number}} 张照片',
 };
 

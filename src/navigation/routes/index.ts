@@ -3,9 +3,11 @@ import type { RouteTable } from '../routeTable';
 import { accountsRoutes } from './accounts';
 import { catalogueRoutes } from './catalogue';
 import { homeRoutes } from './home';
+import { staffRoutes } from './staff';
 
 export const ROUTES: RouteTable<Routes> = {
   ...homeRoutes,
+  ...staffRoutes,
   ...catalogueRoutes,
   ...accountsRoutes,
 };

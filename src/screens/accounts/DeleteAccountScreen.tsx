@@ -33,7 +33,7 @@ export function DeleteAccountScreen(): ReactNode {
           <TextField
             control={form.control}
             name="word"
-            label={t('accounts.deletion.type', { word })}
+            label={t('common.typeToConfirm', { word })}
             autoCapitalize="characters"
             autoCorrect={false}
           />

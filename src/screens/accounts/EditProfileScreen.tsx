@@ -21,7 +21,7 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
       title={t('accounts.editProfile')}
       footer={<SubmitButton form={form} label={t('common.save')} />}
     >
-      <PhotoField control={form.control} name="avatar" label={t('accounts.avatar')} max={1} />
+      <PhotoField control={form.control} name="avatarUrl" label={t('accounts.avatar')} max={1} />
       <TextField control={form.control} name="displayName" label={t('accounts.displayName')} />
       <CityField control={form.control} name="city" label={t('common.city')} />
       <Note text={t('accounts.profileIsPublic')} />

@@ -3,7 +3,9 @@ import {
   cardsOf,
   joinParts,
   manifestSchema,
+  packModel,
   rankingSchema,
+  unpackModel,
   type ModelCard,
   type RankingPeriod,
 } from '../../../domain/catalogue/published';
@@ -45,6 +47,11 @@ export function readBrand(id: string): Promise<Brand> {
 
 export function readModel(id: string): Promise<Model> {
   return readDoc(`models/${id}`, modelSchema);
+}
+
+export async function readModelCard(id: string): Promise<ModelCard> {
+  const model = await readModel(id);
+  return unpackModel(packModel(model, ''), { ...(await readBrand(model.brandId)), terms: '' });
 }
 
 export function modelFeed(id: string): Feed<Model> {

@@ -1,9 +1,10 @@
 import type { AccountsRoutes } from './accounts';
 import type { CatalogueRoutes } from './catalogue';
 import type { HomeRoutes } from './home';
+import type { StaffRoutes } from './staff';
 
 /** Every route and its params. A route with a link takes only strings, since a path holds no more. */
-export type Routes = HomeRoutes & CatalogueRoutes & AccountsRoutes;
+export type Routes = HomeRoutes & CatalogueRoutes & AccountsRoutes & StaffRoutes;
 
 /** A route that opens with no params. */
 export type PlainRoute = {

@@ -1,8 +1,10 @@
 import { accountsRows } from './accounts';
 import { catalogueRows } from './catalogue';
+import { staffRows } from './staff';
 
 export const ROWS = [
   // One list per area.
   ...catalogueRows,
   ...accountsRows,
+  ...staffRows,
 ];

@@ -78,7 +78,7 @@ test('a ranking holds the top 100, most viewed first', async () => {
 });
 
 test('an edit republishes one part, and a malformed model holds up nothing', async () => {
-  await publish(1600);
+  await publish(4500);
   const before = (await read('catalogue/manifest')).partIds;
   await writeAll(server, [
     ['models/m7', { ...model(7), suggestedPrice: 2000 }],

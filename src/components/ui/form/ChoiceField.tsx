@@ -9,7 +9,7 @@ export interface ChoiceFieldProps<Typed extends FieldValues, Values> extends Fie
   Typed,
   Values
 > {
-  options: readonly Option<string | number>[];
+  options: readonly Option<string | number | boolean | null>[];
 }
 
 /** One of a few options, all in view. */
@@ -26,7 +26,7 @@ export function ChoiceField<Typed extends FieldValues, Values>({
       <Inline wrap role="radiogroup" aria-label={label}>
         {options.map(option => (
           <Chip
-            key={option.value}
+            key={String(option.value)}
             role="radio"
             label={option.label}
             active={option.value === field.value}

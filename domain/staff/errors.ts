@@ -1,0 +1,9 @@
+export type StaffError =
+  | 'lastStaff'
+  | 'notEligibleForStaff'
+  | 'staffNotSuspendable'
+  | 'editedMeanwhile'
+  | 'alreadyListed'
+  | 'catalogueFull'
+  | 'brandInUse'
+  | 'brandArchived';

@@ -1,0 +1,75 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { Thumbnail } from '../../components/media/Picture';
+import { DESCRIPTIONS } from '../../components/staff/editor/descriptions';
+import {
+  Column,
+  IconButton,
+  PagedList,
+  Pill,
+  Row,
+  RowGroup,
+  Screen,
+  SearchBox,
+  Tabs,
+} from '../../components/ui';
+import { useEntries } from '../../hooks/staff/useEntries';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useGo } from '../../hooks/useGo';
+import { useLocale } from '../../hooks/useLocale';
+import type { ScreenProps } from '../../types/routes';
+
+const SHELVES = ['current', 'archived'] as const;
+
+export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactNode {
+  const { kind } = route.params;
+  const { icon } = DESCRIPTIONS[kind];
+  const { t, language } = useLocale();
+  const go = useGo();
+  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('current');
+  const [typed, setTyped] = useState('');
+  const entries = useEntries({
+    kind,
+    archived: shelf === 'archived',
+    query: useDebounced(typed.trim()),
+  });
+  const add = { label: t('staff.editor.add'), onPress: () => go.navigate('EditEntry', { kind }) };
+
+  return (
+    <Screen
+      fixed
+      title={t(`staff.kinds.${kind}`)}
+      actions={<IconButton icon={Plus} {...add} />}
+      toolbar={
+        <Column gap="row">
+          <Tabs
+            tabs={SHELVES.map(value => ({ value, label: t(`staff.editor.${value}`) }))}
+            value={shelf}
+            onChange={setShelf}
+          />
+          {shelf === 'current' && (
+            <SearchBox label={t('staff.editor.search')} value={typed} onChange={setTyped} />
+          )}
+        </Column>
+      }
+    >
+      <PagedList
+        source={entries}
+        skeleton={[64, 64, 64, 64]}
+        empty={{ icon, title: t('staff.editor.empty'), action: add }}
+        renderItem={({ id, title, detail, photoUrl, draft }) => (
+          <RowGroup>
+            <Row
+              icon={icon}
+              leading={photoUrl === undefined ? undefined : <Thumbnail url={photoUrl} />}
+              label={title[language] || title.zh}
+              detail={detail}
+              trailing={draft ? <Pill tone="caution" label={t('staff.editor.draft')} /> : undefined}
+              onPress={() => go.navigate('EditEntry', { kind, id })}
+            />
+          </RowGroup>
+        )}
+      />
+    </Screen>
+  );
+}
