@@ -1,0 +1,81 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { range } from 'es-toolkit';
+import { MAX_MODELS } from '../../domain/catalogue/content';
+import { cardsOf } from '../../domain/catalogue/published';
+import { readPublished } from '../../functions/src/catalogue/publish';
+import { useTestServer } from '../support/server';
+
+const { server, newRider, read } = useTestServer();
+const folder = mkdtempSync(path.join(tmpdir(), 'operator-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function run(script, ...args) {
+  const env = { ...process.env, GOOGLE_CLOUD_PROJECT: server.auth.app.options.projectId };
+  return promisify(execFile)('npm', ['run', '--silent', script, '--', ...args], { env }).then(
+    ({ stdout }) => stdout.trim(),
+    ({ stderr }) => `failed: ${stderr}`,
+  );
+}
+
+function load(kind, ...lines) {
+  writeFileSync(path.join(folder, 'table.csv'), lines.join('\n'));
+  return run('import', kind, path.join(folder, 'table.csv'));
+}
+
+test('grant-staff takes a verified account and no other', async () => {
+  const [verified, unverified] = [await newRider(), await newRider()];
+  await server.auth.updateUser(unverified.uid, { emailVerified: false });
+  expect(await run('grant-staff', unverified.email)).toMatch(/^failed.*no verified account/);
+  expect(await run('grant-staff', verified.email.toUpperCase())).toContain('is on the staff');
+  expect((await server.auth.getUser(verified.uid)).customClaims).toEqual({ role: 'staff' });
+  expect([
+    (await read(`accounts/${verified.uid}`)).role,
+    (await read(`accounts/${unverified.uid}`)).role,
+  ]).toEqual(['staff', 'rider']);
+});
+
+test('importing models again updates them, keeps what the file lacks, and stops at the limit', async () => {
+  const header = 'brand,name,powertrain,year,price';
+  await server.db
+    .doc('brands/cf')
+    .set({ name: '春风', nameEn: 'CFMOTO', country: 'CN', logoUrl: null });
+  expect(
+    await load(
+      'models',
+      `${header},seat_mm`,
+      '春风,450SR,petrol,2025,28580,795',
+      'Kove,800X,petrol,2025,49800,',
+    ),
+  ).toBe('2 models added, 0 updated, 0 unchanged.');
+  expect(
+    await load(
+      'models',
+      header,
+      'cf moto,450 SR,petrol,2025,2.38万',
+      'Kove,800X,petrol,2025,49800',
+    ),
+  ).toBe('0 models added, 1 updated, 1 unchanged.');
+  expect(await load('models', header, 'Kove,New,petrol,2025,1', 'Kove,Bad,petrol,2025,')).toMatch(
+    /^failed: Line 3, column price/,
+  );
+  expect(
+    await load(
+      'models',
+      header,
+      ...range(MAX_MODELS - 1).map(index => `Kove,M${index},petrol,2025,1`),
+    ),
+  ).toMatch(/^failed.*12000/);
+
+  const cards = cardsOf(await readPublished(server)).sort(
+    (a, b) => a.suggestedPrice - b.suggestedPrice,
+  );
+  expect(cards).toMatchObject([
+    { brandId: 'cf', suggestedPrice: 23_800, specs: { seatMm: 795 } },
+    { brand: { name: 'Kove' }, name: '800X' },
+  ]);
+  expect((await server.db.collection('models').get()).size).toBe(2);
+});
