@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { keysOfQuery } from '../../../domain/input/searchKeys';
+import { atHand, useLoad, type Loadable } from './useLoad';
+
+const TYPING_PAUSE_MS = 400;
+
+/** Searches the server once typing pauses. Each query's hits are kept on the phone. */
+export function useSearch<Hit>(
+  name: string,
+  query: string,
+  search: (keys: string[]) => Promise<Hit[]>,
+): Loadable<Hit[]> {
+  const keys = keysOfQuery(query);
+  const typed = keys.join(' ');
+  const [pausedAt, setPausedAt] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setPausedAt(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const hits = useLoad({
+    key: [name, 'search', typed],
+    shared: true,
+    enabled: typed !== '' && typed === pausedAt,
+    load: () => search(keys),
+  });
+  return typed === '' ? atHand([]) : hits;
+}
