@@ -1,0 +1,22 @@
+export const articles = {
+  title: 'Articles',
+  latest: 'The latest',
+  browse: 'All articles',
+  all: 'All',
+  types: {
+    review: 'Review',
+    comparison: 'Comparison',
+    test: 'Road test',
+    sound: 'Sound',
+    launch: 'Launch',
+  },
+  none: 'No articles yet',
+  noneOfType: 'None of this kind yet',
+  noneHint: 'Reviews, comparisons and launches appear here once they are published.',
+  aboutModel: 'Read about it',
+  discussed: 'Models in this article',
+  compare: 'Compare these {{count}} models',
+  listen: 'Listen',
+  exhaust: 'Exhaust sound',
+  clip: 'clip {{number}}',
+};

@@ -1,0 +1,22 @@
+export const articles = {
+  title: '资讯',
+  latest: '最新文章',
+  browse: '全部文章',
+  all: '全部',
+  types: {
+    review: '评测',
+    comparison: '对比',
+    test: '路试',
+    sound: '声浪',
+    launch: '新车',
+  },
+  none: '还没有文章',
+  noneOfType: '还没有这类文章',
+  noneHint: '评测、对比和新车消息发布后会出现在这里。',
+  aboutModel: '相关文章',
+  discussed: '文中车型',
+  compare: '对比这 {{count}} 款车',
+  listen: '听一听',
+  exhaust: '排气声浪',
+  clip: '第 {{number}} 段',
+};

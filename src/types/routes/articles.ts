@@ -1,0 +1,4 @@
+export type ArticlesRoutes = {
+  Articles: { modelId?: string } | undefined;
+  Article: { articleId: string };
+};
