@@ -197,6 +197,46 @@ service cloud.firestore {
       allow read: if isSelf(resource.data.userId);
     }
 
+    // Articles
+
+    match /articles/{id} {
+      function isPublished() {
+        return resource.data.status == 'published' && resource.data.archived == false;
+      }
+
+      allow get: if isPublished();
+      allow list: if isPaged() && isPublished();
+      allow read: if hasRole('staff');
+    }
+
+    // Licence
+
+    match /questions/{id} {
+      allow read: if hasRole('staff');
+    }
+
+    match /questionBank/{id} {
+      allow get;
+    }
+
+    match /questionBankParts/{id} {
+      allow get;
+    }
+
+    match /tips/{id} {
+      allow list: if isPaged() && resource.data.archived == false;
+      allow read: if hasRole('staff');
+    }
+
+    match /lessons/{id} {
+      allow list: if isPaged() && resource.data.archived == false;
+      allow read: if hasRole('staff');
+    }
+
+    match /mockExams/{id} {
+      allow read: if isSelf(resource.data.userId);
+    }
+
     // Staff
 
     match /auditLog/{id} {

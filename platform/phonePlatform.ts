@@ -8,6 +8,7 @@ import { functionsMediaStore } from './functionsMediaStore';
 import { Pager } from './Pager';
 import { phonePasskeys } from './passkeys';
 import type { AppSettings } from './settings';
+import { SealedWebView } from './SealedWebView';
 
 export function phonePlatform(
   { linkOrigin, mediaAddress }: AppSettings,
@@ -22,6 +23,7 @@ export function phonePlatform(
     alerts: notifeeAlerts(),
     passkeys: phonePasskeys,
     Pager,
+    WebView: SealedWebView,
     async share({ title, url }) {
       await Share.open({ title, message: title, url, failOnCancel: false });
     },

@@ -6,8 +6,16 @@ import { seedOwners } from './catalogue/seedOwners';
 import { createPictures } from './pictures';
 import { seededRandom } from './random';
 import type { Seeding } from './seeding';
+import { seedArticles } from './articles/seedArticles';
+import { seedLicence } from './licence/seedLicence';
 
-const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [seedAccounts, seedCatalogue, seedOwners];
+const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [
+  seedAccounts,
+  seedCatalogue,
+  seedOwners,
+  seedArticles,
+  seedLicence,
+];
 
 export async function seedDemo(
   emulated: StandIns & { server: Server },

@@ -46,6 +46,8 @@ export async function checkIndexes(): Promise<void> {
     (await Promise.all(projects.map(indexesUsedIn)))
       .flat()
       .filter(index => index.fields.length > 1)
+      // A search of several words filters only by equality, which the automatic indexes serve.
+      .filter(index => !index.fields.some(field => field.fieldPath.startsWith('searchMap.')))
       .map(index => JSON.stringify(index)),
   );
   indexes.forEach(index => missing.delete(JSON.stringify(index)));

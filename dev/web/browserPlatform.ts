@@ -14,6 +14,7 @@ import { browserFiles } from './files';
 import { Pager } from './Pager';
 import { browserPasskeys } from './passkeys';
 import { ports } from './ports';
+import { SealedWebView } from './SealedWebView';
 
 export function browserPlatform(): Platform {
   const { projectId, apiKey, region, linkOrigin, mediaAddress } = emulatorSettings(ports);
@@ -32,6 +33,7 @@ export function browserPlatform(): Platform {
     alerts: browserAlerts(),
     passkeys: browserPasskeys,
     Pager,
+    WebView: SealedWebView,
     share: ({ url }) => Promise.resolve(showToast(`A phone would now share ${url}`)),
     openSettings: () => Promise.resolve(showToast('A phone would now open its settings')),
   };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../core/documents';
 import { ownerPricesSchema } from './ownerPrices';
 import { ratingSchema } from './review';
+import { bilingualSchema } from '../core/language';
 
 export const ELECTRIC_POWERTRAINS = ['electric_motorcycle', 'electric_moped', 'ebike'] as const;
 export const POWERTRAINS = ['petrol', ...ELECTRIC_POWERTRAINS] as const;
@@ -71,6 +72,8 @@ export const modelSchema = z.object({
   photoUrls: z.array(z.string()),
   soundUrls: z.array(z.string()).default([]),
   archived: z.boolean().default(false),
+  /** How the clips were made, such as "Stock exhaust, from one metre". */
+  soundNote: bilingualSchema.nullish(),
   viewCount7d: z.int().default(0),
   viewCount30d: z.int().default(0),
   rating: ratingSchema.nullable().default(null),

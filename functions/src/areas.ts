@@ -4,10 +4,14 @@ import type { Area } from './core/server';
 import { inboxArea } from './inbox/area';
 import { mediaArea } from './media/area';
 import { staffArea } from './staff/area';
+import { articlesArea } from './articles/area';
+import { licenceArea } from './licence/area';
 
 /** In the order of their erasure steps: the last three clear up after the others. */
 export const AREAS: readonly Area[] = [
   catalogueArea,
+  articlesArea,
+  licenceArea,
   staffArea,
   inboxArea,
   accountsArea,

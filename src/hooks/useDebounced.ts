@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-const PAUSE_MS = 300;
+const PAUSE_MS = 400;
 
 /** What was typed, once the typing has paused. */
 export function useDebounced(typed: string): string {
-  const [settled, setSettled] = useState(typed);
+  const [settled, setSettled] = useState('');
   useEffect(() => {
     const timer = setTimeout(() => setSettled(typed), PAUSE_MS);
     return () => clearTimeout(timer);

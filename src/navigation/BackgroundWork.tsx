@@ -9,6 +9,7 @@ import { signInPrompt } from '../stores/session';
 import { forgetUnusedFiles } from '../stores/uploads';
 import type { Routes } from '../types/routes';
 import { ROUTES } from './routes';
+import { useExamDeadline, useExamDelivery } from '../hooks/licence/useExamWork';
 
 function useSignInOnExpiry(): void {
   const container = use(NavigationContainerRefContext);
@@ -29,6 +30,7 @@ function RiderWork({ uid }: { uid: string }): null {
   useEffect(() => void forgetUnusedFiles(files, uid), [files, uid]);
   useNoticeAlerts();
   useMailLanguage();
+  useExamDelivery(uid);
   return null;
 }
 
@@ -37,5 +39,6 @@ export function BackgroundWork(): ReactNode {
   const uid = useOwner();
   useSignInOnExpiry();
   useAlertLinks();
+  useExamDeadline(uid);
   return useHasAccess('rider') && <RiderWork key={uid} uid={uid} />;
 }

@@ -20,6 +20,14 @@ export interface PagerProps {
   children: ReactElement[];
 }
 
+/** Shows one page of the app's own, which fills its parent and can navigate nowhere. */
+export interface WebViewProps {
+  html: string;
+  title: string;
+  /** Gets what the page passes to `ReactNativeWebView.postMessage`. */
+  onMessage: (text: string) => void;
+}
+
 export interface LocalAlert {
   id: string;
   title: string;
@@ -67,6 +75,7 @@ export interface Platform {
   alerts: Alerts;
   passkeys: Passkeys;
   Pager: ComponentType<PagerProps>;
+  WebView: ComponentType<WebViewProps>;
   share: (content: { title: string; url: string }) => Promise<void>;
   /** Reports whether the phone has a network, now and at every change. */
   watchConnection: (onChange: (connected: boolean) => void) => void;

@@ -8,11 +8,15 @@ import { accountsVisits } from './accounts';
 import { catalogueVisits } from './catalogue';
 import { staffVisits } from './staff';
 import type { Visit, Visits } from './visit';
+import { articlesVisits } from './articles';
+import { licenceVisits } from './licence';
 
 const visits: Visits<Routes> = {
   ...catalogueVisits,
   ...accountsVisits,
   ...staffVisits,
+  ...articlesVisits,
+  ...licenceVisits,
 };
 
 export const VISITS = Object.entries<Visit>(visits);

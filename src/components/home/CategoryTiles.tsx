@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { TileGrid } from '../ui';
 const CATEGORIES: { route: PlainRoute; icon: LucideIcon; label: ParseKeys }[] = [
   { route: 'NewBikes', icon: Motorbike, label: 'catalogue.newBikes' },
   { route: 'Electric', icon: Zap, label: 'catalogue.electric' },
+  { route: 'Licence', icon: GraduationCap, label: 'licence.title' },
 ];
 
 export function CategoryTiles(): ReactNode {

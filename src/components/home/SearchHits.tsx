@@ -9,6 +9,8 @@ import { BrandRow } from '../catalogue/BrandRow';
 import { ModelRow } from '../catalogue/ModelRow';
 import { EmptyState, Loaded } from '../ui';
 import { SearchGroup } from './SearchGroup';
+import { useArticleHits } from '../../hooks/articles/useArticles';
+import { ArticleRow } from '../articles/ArticleRow';
 
 export function SearchHits({ query }: { query: string }): ReactNode {
   const { t } = useLocale();
@@ -20,7 +22,9 @@ export function SearchHits({ query }: { query: string }): ReactNode {
   const brands = { ...hits, data: hits.data?.brands };
   const models = { ...hits, data: hits.data?.models };
 
-  const groups: Loadable<readonly unknown[]>[] = [brands, models];
+  const articles = useArticleHits(query);
+  const groups: Loadable<readonly unknown[]>[] = [brands, models, articles];
+  const awaited = groups.find(group => !group.data && !group.error);
   if (!groups.some(group => group.data?.length)) {
     return (
       <Loaded source={groups.find(group => !group.data) ?? models}>
@@ -48,6 +52,16 @@ export function SearchHits({ query }: { query: string }): ReactNode {
         step={10}
         renderItem={model => <ModelRow model={model} />}
       />
+      <SearchGroup
+        title={t('articles.title')}
+        items={articles.data}
+        renderItem={article => <ArticleRow article={article} />}
+      />
+      {awaited && (
+        <Loaded source={awaited} skeleton={[112]}>
+          {() => null}
+        </Loaded>
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -31,6 +32,8 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactNode {
   const { t } = useLocale();
   const paddingBottom = useBottomClearance();
+  // A covered screen can have no height, so its list is always at its end and would load every page.
+  const focused = useIsFocused();
   const [refreshing, setRefreshing] = useState(false);
   const { data, error, loadMore, loadingMore } = source;
 
@@ -41,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      tabIndex={0}
       data={data}
       numColumns={columns}
       keyExtractor={item => item.id}
@@ -70,7 +74,7 @@ export function PagedList<Item extends { id: string }>({
           <Button look="plain" label={t('common.showMore')} busy={loadingMore} onPress={loadMore} />
         )
       }
-      onEndReached={error ? undefined : loadMore}
+      onEndReached={error || !focused ? undefined : loadMore}
       onEndReachedThreshold={0.5}
       refreshing={refreshing}
       onRefresh={refresh}

@@ -27,6 +27,8 @@ export interface ScreenFrameProps {
   footer?: ReactNode;
   /** The content scrolls itself, as a list or a map does. */
   fixed?: boolean;
+  /** Names what is shown, on a screen that turns pages. Each new one starts at the top. */
+  page?: string;
   children: ReactNode;
 }
 
@@ -63,6 +65,7 @@ export function Screen({
   toolbar,
   footer,
   fixed,
+  page,
   children,
 }: ScreenFrameProps): ReactNode {
   const { t } = useLocale();
@@ -99,6 +102,7 @@ export function Screen({
         <Column fill>{children}</Column>
       ) : (
         <KeyboardAwareScrollView
+          key={page}
           tabIndex={0}
           bottomOffset={footerHeight + space.xl}
           keyboardShouldPersistTaps="handled"

@@ -7,6 +7,9 @@ import { inbox } from './inbox';
 import { legal } from './legal';
 import { media, mediaErrors } from './media';
 import { staff, staffErrors } from './staff';
+import { articles } from './articles';
+import { licence } from './licence';
+import { playback } from './playback';
 
 export const zh = {
   accounts,
@@ -17,6 +20,9 @@ export const zh = {
   legal,
   media,
   staff,
+  articles,
+  licence,
+  playback,
   errors: {
     ...accountsErrors,
     ...catalogueErrors,

@@ -4,10 +4,14 @@ import { accountsRoutes } from './accounts';
 import { catalogueRoutes } from './catalogue';
 import { homeRoutes } from './home';
 import { staffRoutes } from './staff';
+import { articlesRoutes } from './articles';
+import { licenceRoutes } from './licence';
 
 export const ROUTES: RouteTable<Routes> = {
   ...homeRoutes,
   ...staffRoutes,
   ...catalogueRoutes,
   ...accountsRoutes,
+  ...articlesRoutes,
+  ...licenceRoutes,
 };

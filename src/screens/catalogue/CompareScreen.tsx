@@ -16,6 +16,7 @@ import {
 } from '../../components/ui';
 import { useComparedModels, useCompareList } from '../../hooks/catalogue/useCompare';
 import { useLocale } from '../../hooks/useLocale';
+import { ExhaustSounds } from '../../components/articles/ExhaustSounds';
 
 export function CompareScreen(): ReactNode {
   const { t } = useLocale();
@@ -69,6 +70,7 @@ export function CompareScreen(): ReactNode {
           )
         }
       </Loaded>
+      <ExhaustSounds models={compared.data ?? []} />
       {choosing && <ModelSheet onChange={add} onClose={() => setChoosing(false)} />}
     </Screen>
   );

@@ -18,6 +18,8 @@ import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 import { useShare } from '../../hooks/useShare';
 import type { ScreenProps } from '../../types/routes';
+import { ExhaustSounds } from '../../components/articles/ExhaustSounds';
+import { ModelArticles } from '../../components/articles/ModelArticles';
 
 export function ModelScreen({ route }: ScreenProps<'Model'>): ReactNode {
   const { modelId } = route.params;
@@ -64,11 +66,13 @@ export function ModelScreen({ route }: ScreenProps<'Model'>): ReactNode {
           <Loaded source={detail} skeleton={[240, 160]}>
             {loaded => (
               <>
+                <ExhaustSounds models={[loaded]} />
                 <OwnerPricesSection model={loaded} />
                 <ReviewsSection model={loaded} />
               </>
             )}
           </Loaded>
+          <ModelArticles modelId={modelId} />
           <Rivals model={model} />
         </Screen>
       )}

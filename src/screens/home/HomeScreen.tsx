@@ -6,16 +6,19 @@ import { CityHeadline } from '../../components/home/CityHeadline';
 import { SearchEntry } from '../../components/home/SearchEntry';
 import { Screen } from '../../components/ui';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import { NewsFeed } from '../../components/articles/NewsFeed';
 
 export function HomeScreen(): ReactNode {
   // Home does not wait for the catalogue, but fetches it so that search is ready, offline too.
   useCatalogue();
   return (
-    <Screen heading={<SearchEntry />}>
-      <CityHeadline />
-      <CategoryTiles />
-      <NewestModels />
-      <MostViewed />
+    <Screen fixed heading={<SearchEntry />}>
+      <NewsFeed>
+        <CityHeadline />
+        <CategoryTiles />
+        <NewestModels />
+        <MostViewed />
+      </NewsFeed>
     </Screen>
   );
 }

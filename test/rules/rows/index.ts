@@ -1,10 +1,14 @@
 import { accountsRows } from './accounts';
 import { catalogueRows } from './catalogue';
 import { staffRows } from './staff';
+import { articlesRows } from './articles';
+import { licenceRows } from './licence';
 
 export const ROWS = [
   // One list per area.
   ...catalogueRows,
   ...accountsRows,
   ...staffRows,
+  ...articlesRows,
+  ...licenceRows,
 ];
