@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../core/documents';
+import { bilingualField } from '../input/bilingual';
 import { amountField, because, measureField, orBlank, textField } from '../input/fields';
 import { mediaUrlSchema } from '../media/media';
 import { BODY_STYLES, POWERTRAINS, TRANSMISSIONS, type Model } from './model';
@@ -59,6 +60,7 @@ export const modelContentSchema = z.object({
   }),
   photoUrls: z.array(mediaUrlSchema).max(MAX_MODEL_PHOTOS),
   soundUrls: z.array(mediaUrlSchema).max(MAX_MODEL_SOUNDS),
+  soundNote: bilingualField(0, 60),
 });
 export type ModelContent = z.output<typeof modelContentSchema>;
 

@@ -30,7 +30,7 @@ export const questionContentSchema = z
   })
   .refine(
     question => question.answerIndex < question.options.length,
-    because('required', {}, 'answerIndex'),
+    because('answerNotAnOption', {}, 'answerIndex'),
   );
 export type QuestionContent = z.output<typeof questionContentSchema>;
 

@@ -37,8 +37,12 @@ export function parseMediaUrl(url: string): MediaName | null {
   return ownerId && id ? { visibility: visibility as Visibility, ownerId, id } : null;
 }
 
+/** Every media URL in a value, at any depth, including those that Markdown embeds. */
 export function mediaUrlsIn(value: unknown): string[] {
-  if (typeof value === 'string') return MEDIA_URL.test(value) ? [value] : [];
+  if (typeof value === 'string') {
+    const embedded = Array.from(value.matchAll(/\]\(([^\s)]+)/g), ([, target = '']) => target);
+    return [value, ...embedded].filter(text => MEDIA_URL.test(text));
+  }
   return typeof value === 'object' && value !== null
     ? Object.values(value).flatMap(mediaUrlsIn)
     : [];

@@ -5,5 +5,7 @@ export type StaffError =
   | 'editedMeanwhile'
   | 'alreadyListed'
   | 'catalogueFull'
+  | 'answerNotAnOption'
+  | 'gpxUnreadable'
   | 'brandInUse'
   | 'brandArchived';

@@ -3,10 +3,14 @@ import { parseArgs } from 'node:util';
 import { auditWithin } from '../../functions/src/staff/audit';
 import { command, withProject } from '../operator';
 import { models } from './models';
+import { questions } from './questions';
 import { readSheets } from './sheets';
 import { readRows, type Importer } from './table';
 
-const IMPORTERS = new Map<string | undefined, Importer>([['models', models]]);
+const IMPORTERS = new Map<string | undefined, Importer>([
+  ['models', models],
+  ['questions', questions],
+]);
 
 command(async () => {
   const { values, positionals } = parseArgs({

@@ -81,7 +81,12 @@ const schema = z
     z.object({
       brand: brandContentSchema.shape.name,
       country: brandContentSchema.shape.country,
-      ...modelContentSchema.omit({ brandId: true, photoUrls: true, soundUrls: true }).shape,
+      ...modelContentSchema.omit({
+        brandId: true,
+        photoUrls: true,
+        soundUrls: true,
+        soundNote: true,
+      }).shape,
     }),
   )
   .transform(({ brand, name, year, country, specs, ...rest }) => ({

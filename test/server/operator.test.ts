@@ -79,3 +79,25 @@ test('importing models again updates them, keeps what the file lacks, and stops 
   ]);
   expect((await server.db.collection('models').get()).size).toBe(2);
 });
+
+test('importing questions again updates them, and keeps their English', async () => {
+  expect(
+    await load(
+      'questions',
+      'topic,question,question_en,a,b,answer,explanation',
+      'road,靠哪侧行驶？,Which side?,左,右,A,靠右',
+    ),
+  ).toBe('1 questions added, 0 updated.');
+  const header = '章节,题目,选项A,选项B,选项C,答案,解析';
+  expect(await load('questions', header, '通行规则,靠哪侧行驶?,左,右,,b,靠右')).toBe(
+    '0 questions added, 1 updated.',
+  );
+  expect(await load('questions', header, 'road,另一题,左,右,,C,靠右')).toMatch(
+    /^failed: Line 2, column answer: "C"/,
+  );
+  const { docs } = await server.db.collection('questions').get();
+  expect(docs.map(doc => doc.data())).toMatchObject([
+    { answerIndex: 1, text: { en: 'Which side?' } },
+  ]);
+  expect((await read('questionBank/manifest')).partIds).toHaveLength(2);
+});

@@ -2,7 +2,7 @@ import { DEMO_QUESTIONS } from '../../dev/seed/licence/questions';
 import { writeAll } from '../../dev/seed/seeding';
 import { articleContentSchema } from '../../domain/articles/article';
 import { articleFields } from '../../functions/src/articles/fields';
-import { questionFields } from '../../functions/src/licence/fields';
+import { dated } from '../../functions/src/licence/fields';
 import { publishQuestionBank } from '../../functions/src/licence/publish';
 import { unique } from './makers';
 
@@ -34,7 +34,7 @@ export async function newBank(server, size = 50) {
     server,
     DEMO_QUESTIONS.slice(0, size).map((question, index) => [
       `questions/q${index}`,
-      questionFields(server, question),
+      dated(server, question),
     ]),
   );
   return publishQuestionBank(server);

@@ -8,7 +8,7 @@ import {
   type AnswerSheet,
 } from '../../../domain/licence/exam';
 import { lessonContentSchema, type LessonContent } from '../../../domain/licence/guides';
-import { lessonFields, questionFields, tipFields } from '../../../functions/src/licence/fields';
+import { dated } from '../../../functions/src/licence/fields';
 import { publishQuestionBank } from '../../../functions/src/licence/publish';
 import { identityFor } from '../accounts/riders';
 import type { Pictures } from '../pictures';
@@ -46,11 +46,10 @@ export async function demoLesson(pictures: Pictures): Promise<LessonContent> {
 export async function seedLicence({ server, pictures, random }: Seeding): Promise<void> {
   await writeAll(server, [
     ...DEMO_QUESTIONS.map(
-      (question, index) =>
-        [`questions/demo-${100 + index}`, questionFields(server, question)] as const,
+      (question, index) => [`questions/demo-${100 + index}`, dated(server, question)] as const,
     ),
-    ...DEMO_TIPS.map((tip, index) => [`tips/demo-${index}`, tipFields(server, tip)] as const),
-    ['lessons/demo-slalom', lessonFields(server, await demoLesson(pictures))],
+    ...DEMO_TIPS.map((tip, index) => [`tips/demo-${index}`, dated(server, tip)] as const),
+    ['lessons/demo-slalom', dated(server, await demoLesson(pictures))],
   ]);
   const bank = await publishQuestionBank(server);
   await Promise.all(

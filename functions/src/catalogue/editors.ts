@@ -8,7 +8,7 @@ import {
   nameKey,
   UNKNOWN_SPECS,
 } from '../../../domain/catalogue/content';
-import { brandSchema, modelSchema } from '../../../domain/catalogue/model';
+import { brandSchema, modelSchema, type Brand, type Model } from '../../../domain/catalogue/model';
 import { searchCatalogue } from '../../../domain/catalogue/search';
 import { Refusal } from '../../../domain/core/errors';
 import { yuan } from '../../../domain/core/figures';
@@ -16,20 +16,18 @@ import { bothNames } from '../../../domain/core/language';
 import { editor } from '../staff/editor';
 import { openPublished, readPublished, withEntries } from './publish';
 
+function typedNames({ nameEn, aliases }: Brand | Model): object {
+  return { nameEn: nameEn ?? '', aliases: aliases.join(', ') };
+}
+
 export const brandEditor = editor({
   collection: 'brands',
   titleField: 'name',
   content: brandContentSchema,
   doc: brandSchema,
   summaryOf: brand => ({ title: bothNames(brand), detail: brand.country, photoUrl: brand.logoUrl }),
-  contentOf: ({ name, nameEn, aliases, country, logoUrl }) => ({
-    name,
-    nameEn: nameEn ?? '',
-    aliases: aliases.join(', '),
-    country,
-    logoUrl,
-  }),
-  fieldsOf: content => content,
+  contentOf: brand => ({ ...brand, ...typedNames(brand) }),
+  fieldsOf: (_, content) => content,
   search: async (server, query) =>
     searchCatalogue(openCatalogue(await readPublished(server)), query).brands.map(
       brand => brand.id,
@@ -58,30 +56,13 @@ export const modelEditor = editor({
     detail: `${model.year} · ${yuan(model.suggestedPrice)}`,
     photoUrl: model.photoUrls[0] ?? null,
   }),
-  contentOf: ({
-    brandId,
-    name,
-    nameEn,
-    aliases,
-    powertrain,
-    year,
-    suggestedPrice,
-    specs,
-    photoUrls,
-    soundUrls,
-  }) => ({
-    brandId,
-    name,
-    nameEn: nameEn ?? '',
-    aliases: aliases.join(', '),
-    powertrain,
-    year,
-    suggestedPrice,
-    specs: { ...UNKNOWN_SPECS, ...specs },
-    photoUrls,
-    soundUrls,
+  contentOf: model => ({
+    ...model,
+    ...typedNames(model),
+    specs: { ...UNKNOWN_SPECS, ...model.specs },
+    soundNote: model.soundNote ?? { zh: '', en: '' },
   }),
-  fieldsOf: content => ({ ...content, specs: omitBy(content.specs, isNil) }),
+  fieldsOf: (_, content) => ({ ...content, specs: omitBy(content.specs, isNil) }),
   search: async (server, query) =>
     searchCatalogue(openCatalogue(await readPublished(server)), query).models.map(
       model => model.id,

@@ -2,13 +2,13 @@ import { chunk } from 'es-toolkit';
 import { BANK_PATHS, type Bank } from '../../../domain/licence/bank';
 import { bankQuestionSchema } from '../../../domain/licence/question';
 import { idOfText, publishEdition, readWellFormed } from '../core/editions';
-import type { Server } from '../core/server';
+import type { Backend } from '../core/server';
 
 /** This many of the longest questions still fit one document. */
 const QUESTIONS_PER_PART = 100;
 
 /** Publishes the bank that phones keep, and gives it. Call it after changing questions. */
-export async function publishQuestionBank({ db }: Server): Promise<Bank> {
+export async function publishQuestionBank({ db }: Backend): Promise<Bank> {
   let bank: Bank = { answerKeyId: '', questions: [] };
   await publishEdition(db, BANK_PATHS, async () => {
     const questions = await readWellFormed(

@@ -117,7 +117,7 @@ export const editingHandlers: Handler[] = [
       actorId: staff.uid,
       async decide(before) {
         if (![basedOn, editId].includes(editIdOf(before))) throw new Refusal('editedMeanwhile');
-        const fields = await editor.fieldsOf(content, server, parseIfPresent(before, editor.doc));
+        const fields = await editor.fieldsOf(server, content, parseIfPresent(before, editor.doc));
         return {
           fields: { ...fields, editId, archived: isArchived(before) },
           verb: before.exists ? 'edited' : 'created',

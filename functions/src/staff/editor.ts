@@ -13,7 +13,7 @@ export interface Editor<Content = unknown, Doc = unknown> {
   summaryOf(doc: Doc): Omit<EntrySummary, 'id' | 'archived'>;
   /** Needed where the stored document is not itself what the form holds. */
   contentOf?(doc: Doc, server: Server): Record<string, unknown> | Promise<Record<string, unknown>>;
-  fieldsOf(content: Content, server: Server, current: Doc | null): object | Promise<object>;
+  fieldsOf(server: Server, content: Content, current: Doc | null): object | Promise<object>;
   /** The ids that a search finds, where the beginning of a title is not enough. */
   search?(server: Server, query: string): Promise<string[]>;
   /** Runs in the transaction that stores `next`. It may refuse, and write whatever has to follow. */
@@ -24,7 +24,7 @@ export interface Editor<Content = unknown, Doc = unknown> {
     change: { before: DocumentSnapshot; content?: Content },
   ): Promise<void>;
   /** Runs once the change is stored. */
-  afterwards?(server: Server): Promise<void>;
+  afterwards?(server: Server): Promise<unknown>;
 }
 
 export function editor<Content, Doc>(definition: Editor<Content, Doc>): Editor {

@@ -1,8 +1,14 @@
 import type { EntryKind } from '../../../domain/staff/editing';
+import { articleEditor } from '../articles/editor';
 import { brandEditor, modelEditor } from '../catalogue/editors';
+import { lessonEditor, questionEditor, tipEditor } from '../licence/editors';
 import type { Editor } from './editor';
 
 export const EDITORS: Record<EntryKind, Editor> = {
   brand: brandEditor,
   model: modelEditor,
+  article: articleEditor,
+  question: questionEditor,
+  tip: tipEditor,
+  lesson: lessonEditor,
 };

@@ -129,4 +129,6 @@ export const staffErrors = {
   catalogueFull: 'The catalogue holds at most {{max}} models.',
   brandInUse: 'Archive this brand’s models first.',
   brandArchived: 'That brand is archived. Restore it, or choose another.',
+  answerNotAnOption: 'The answer must be one of the options.',
+  gpxUnreadable: 'This file holds no GPX track that can be used.',
 };

@@ -127,4 +127,6 @@ export const staffErrors = {
   catalogueFull: '车型库最多收录 {{max}} 款车型。',
   brandInUse: '请先归档这个品牌的全部车型。',
   brandArchived: '这个品牌已归档，请先恢复或另选一个。',
+  answerNotAnOption: '答案必须是已填写的选项之一。',
+  gpxUnreadable: '这个文件里没有可用的 GPX 轨迹。',
 };

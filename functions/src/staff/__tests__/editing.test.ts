@@ -16,6 +16,7 @@ const MODEL = {
   specs: { ...UNKNOWN_SPECS, seatMm: '690' },
   photoUrls: [],
   soundUrls: [],
+  soundNote: { zh: '', en: '' },
 };
 
 let staff;

@@ -12,7 +12,7 @@ import {
 import { BODY_STYLES, POWERTRAINS, TRANSMISSIONS } from '../../../../domain/catalogue/model';
 import { UNITS } from '../../../utils/specText';
 import { BrandField } from './BrandField';
-import type { EntryDescription, FieldDescription } from './description';
+import { NO_TEXT, type EntryDescription, type FieldDescription } from './description';
 
 const NO_NAMES = { name: '', nameEn: '', aliases: '' };
 
@@ -65,6 +65,7 @@ export const model: EntryDescription = {
     specs: UNKNOWN_SPECS,
     photoUrls: [],
     soundUrls: [],
+    soundNote: NO_TEXT,
   },
   fields(t) {
     const unknown = { value: null, label: t('staff.fields.unknown') };
@@ -119,6 +120,7 @@ export const model: EntryDescription = {
         ],
       },
       { type: 'audio', name: 'soundUrls', label: t('staff.fields.sounds'), max: MAX_MODEL_SOUNDS },
+      { type: 'bilingual', name: 'soundNote', label: t('staff.fields.soundNote') },
     ];
   },
 };

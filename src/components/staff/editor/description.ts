@@ -37,3 +37,5 @@ export interface EntryDescription {
   fields: (t: TFunction) => (FieldDescription | FieldDescription[])[];
   Preview?: ComponentType<{ form: EntryForm }>;
 }
+
+export const NO_TEXT = { zh: '', en: '' };

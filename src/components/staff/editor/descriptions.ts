@@ -1,8 +1,14 @@
 import type { EntryKind } from '../../../../domain/staff/editing';
+import { article } from './articles';
 import { brand, model } from './catalogue';
 import type { EntryDescription } from './description';
+import { lesson, question, tip } from './licence';
 
 export const DESCRIPTIONS: Record<EntryKind, EntryDescription> = {
   brand,
   model,
+  article,
+  question,
+  tip,
+  lesson,
 };
