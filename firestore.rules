@@ -169,7 +169,8 @@ service cloud.firestore {
     match /favourites/{uid} {
       allow get: if isSelf(uid);
       allow create, update: if isSelf(uid)
-        && incoming().keys().hasOnly(['model'])
+        && incoming().keys().hasOnly(['model', 'route'])
+        && isIdList(incoming().get('route', []), 200)
         && isIdList(incoming().get('model', []), 200);
     }
 
@@ -241,6 +242,35 @@ service cloud.firestore {
 
     match /auditLog/{id} {
       allow read: if hasRole('staff');
+    }
+
+    // Rides
+
+    match /routes/{id} {
+      allow get;
+      allow list: if isPaged();
+    }
+
+    match /checkpoints/{id} {
+      allow get;
+      allow list: if isPaged();
+    }
+
+    match /stamps/{uid} {
+      allow get: if isSelf(uid);
+    }
+
+    match /tracks/{id} {
+      allow get: if endsWithOwnId(id);
+      allow list: if isSelf(resource.data.userId);
+    }
+
+    match /trackChunks/{id} {
+      allow get: if endsWithOwnId(id);
+    }
+
+    match /rideTotals/{id} {
+      allow list: if isPaged() && resource.data.listed == true;
     }
 
     // Inbox

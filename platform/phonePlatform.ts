@@ -5,10 +5,13 @@ import type { AppServices, FirebaseClients, Platform } from '../src/types/platfo
 import { notifeeAlerts } from './alerts';
 import { phoneFiles } from './files';
 import { functionsMediaStore } from './functionsMediaStore';
+import { phoneLocator } from './location';
+import { MapView } from './MapView';
 import { Pager } from './Pager';
 import { phonePasskeys } from './passkeys';
 import type { AppSettings } from './settings';
 import { SealedWebView } from './SealedWebView';
+import { shareFile } from './shareFile';
 
 export function phonePlatform(
   { linkOrigin, mediaAddress }: AppSettings,
@@ -24,6 +27,9 @@ export function phonePlatform(
     passkeys: phonePasskeys,
     Pager,
     WebView: SealedWebView,
+    MapView,
+    location: phoneLocator(services.receiveFixes),
+    shareFile,
     async share({ title, url }) {
       await Share.open({ title, message: title, url, failOnCancel: false });
     },

@@ -4,6 +4,7 @@ import { phoneFirebase } from '../../platform/firebase';
 import { phonePlatform } from '../../platform/phonePlatform';
 import { idToken } from '../../src/services/accounts/session';
 import { call } from '../../src/services/firebase/call';
+import { recorder } from '../../src/stores/rides/recorder';
 import { portsAt } from '../addresses';
 import { emulatorSettings, onEmulators } from '../emulatorClients';
 
@@ -12,6 +13,7 @@ const settings = emulatorSettings(ports);
 const platform = phonePlatform(settings, onEmulators(phoneFirebase(settings), ports), {
   call,
   idToken,
+  receiveFixes: recorder.receive,
 });
 
 registerRootComponent(() => <App platform={platform} />);

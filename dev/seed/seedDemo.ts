@@ -5,6 +5,7 @@ import { seedCatalogue } from './catalogue/seedCatalogue';
 import { seedOwners } from './catalogue/seedOwners';
 import { createPictures } from './pictures';
 import { seededRandom } from './random';
+import { seedRides } from './rides/seedRides';
 import type { Seeding } from './seeding';
 import { seedArticles } from './articles/seedArticles';
 import { seedLicence } from './licence/seedLicence';
@@ -15,6 +16,7 @@ const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [
   seedOwners,
   seedArticles,
   seedLicence,
+  seedRides,
 ];
 
 export async function seedDemo(

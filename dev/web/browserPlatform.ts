@@ -6,11 +6,15 @@ import { functionsMediaStore } from '../../platform/functionsMediaStore';
 import { idToken } from '../../src/services/accounts/session';
 import { call } from '../../src/services/firebase/call';
 import { showToast } from '../../src/stores/overlays';
+import { recorder } from '../../src/stores/rides/recorder';
 import type { Platform } from '../../src/types/platform';
 import { emulatorSettings, onEmulators } from '../emulatorClients';
 import { browserConnection } from './airplaneMode';
 import { browserAlerts } from './alerts';
+import { download } from './download';
 import { browserFiles } from './files';
+import { replayedLocator } from './location';
+import { MapView } from './map/MapView';
 import { Pager } from './Pager';
 import { browserPasskeys } from './passkeys';
 import { ports } from './ports';
@@ -34,6 +38,9 @@ export function browserPlatform(): Platform {
     passkeys: browserPasskeys,
     Pager,
     WebView: SealedWebView,
+    MapView,
+    location: replayedLocator(recorder.receive),
+    shareFile: download,
     share: ({ url }) => Promise.resolve(showToast(`A phone would now share ${url}`)),
     openSettings: () => Promise.resolve(showToast('A phone would now open its settings')),
   };

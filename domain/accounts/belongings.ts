@@ -23,6 +23,7 @@ export const MAX_FAVOURITES = 200;
 /** The ids that a rider hearted, oldest first. One document, so every heart costs one read in all. */
 export const favouritesSchema = z.object({
   model: z.array(z.string()).default([]),
+  route: z.array(z.string()).default([]),
 });
 export type Favourites = z.infer<typeof favouritesSchema>;
 export type FavouriteKind = keyof Favourites;

@@ -3,6 +3,7 @@ import type { CatalogueError } from '../catalogue/errors';
 import type { InputError } from '../input/errors';
 import type { MediaError } from '../media/errors';
 import type { StaffError } from '../staff/errors';
+import type { RidesError } from '../rides/errors';
 
 type CoreError =
   | 'offline'
@@ -15,7 +16,7 @@ type CoreError =
 
 /** Every reason for which Hairpin says no. Each has a sentence under `errors` in both languages. */
 export type ErrorCode =
-  CoreError | InputError | AccountsError | CatalogueError | MediaError | StaffError;
+  CoreError | InputError | AccountsError | CatalogueError | MediaError | RidesError | StaffError;
 
 export type ErrorValues = Record<string, string | number>;
 

@@ -6,12 +6,14 @@ import { mediaArea } from './media/area';
 import { staffArea } from './staff/area';
 import { articlesArea } from './articles/area';
 import { licenceArea } from './licence/area';
+import { ridesArea } from './rides/area';
 
 /** In the order of their erasure steps: the last three clear up after the others. */
 export const AREAS: readonly Area[] = [
   catalogueArea,
   articlesArea,
   licenceArea,
+  ridesArea,
   staffArea,
   inboxArea,
   accountsArea,

@@ -5,6 +5,7 @@ import { usePlatform } from '../context/platform';
 import { useMailLanguage } from '../hooks/accounts/usePreferences';
 import { useHasAccess, useOwner } from '../hooks/accounts/useSession';
 import { useAlertLinks, useNoticeAlerts } from '../hooks/inbox/useAlerts';
+import { useRideWork } from '../hooks/rides/useRideWork';
 import { signInPrompt } from '../stores/session';
 import { forgetUnusedFiles } from '../stores/uploads';
 import type { Routes } from '../types/routes';
@@ -40,5 +41,6 @@ export function BackgroundWork(): ReactNode {
   useSignInOnExpiry();
   useAlertLinks();
   useExamDeadline(uid);
+  useRideWork();
   return useHasAccess('rider') && <RiderWork key={uid} uid={uid} />;
 }

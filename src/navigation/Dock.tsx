@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RideButton } from '../components/rides/RideButton';
 import { Tap, Txt } from '../components/ui';
 import { colors, DOCK_HEIGHT, radii, space } from '../constants/theme';
 import { useUnread } from '../hooks/inbox/useInbox';
@@ -67,8 +68,11 @@ export function Dock({ current }: { current: string }): ReactNode {
     <View style={[styles.layer, { paddingBottom: Math.max(insets.bottom, space.row) }]}>
       <LinearGradient colors={[colors.clear, colors.page]} style={styles.fade} />
       <View role="navigation" style={styles.dock}>
-        {STOPS.map(stop => (
-          <DockStop key={stop.name} stop={stop} active={stop.name === current} />
+        {STOPS.map((stop, index) => (
+          <Fragment key={stop.name}>
+            {index === Math.ceil(STOPS.length / 2) && <RideButton />}
+            <DockStop stop={stop} active={stop.name === current} />
+          </Fragment>
         ))}
       </View>
     </View>

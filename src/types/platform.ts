@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import type { Contract } from '../../domain/core/contract';
 import type { PasskeyCredential, PasskeyOptions } from '../../domain/accounts/passkeys';
 import type { DeviceFiles, MediaStore } from './media';
+import type { FixReceiver, Locator, MapViewProps } from './places';
 
 export interface FirebaseClients {
   auth: Auth;
@@ -63,6 +64,7 @@ export interface AppServices {
     input: z.input<Input>,
   ) => Promise<z.output<Result>>;
   idToken: () => Promise<string>;
+  receiveFixes: FixReceiver;
 }
 
 /** What an entry point hands to the app. */
@@ -76,6 +78,9 @@ export interface Platform {
   passkeys: Passkeys;
   Pager: ComponentType<PagerProps>;
   WebView: ComponentType<WebViewProps>;
+  MapView: ComponentType<MapViewProps>;
+  location: Locator;
+  shareFile: (file: { name: string; type: string; text: string }) => Promise<void>;
   share: (content: { title: string; url: string }) => Promise<void>;
   /** Reports whether the phone has a network, now and at every change. */
   watchConnection: (onChange: (connected: boolean) => void) => void;

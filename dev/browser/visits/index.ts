@@ -7,6 +7,7 @@ import { settled } from '../browser';
 import { accountsVisits } from './accounts';
 import { catalogueVisits } from './catalogue';
 import { staffVisits } from './staff';
+import { ridesVisits } from './rides';
 import type { Visit, Visits } from './visit';
 import { articlesVisits } from './articles';
 import { licenceVisits } from './licence';
@@ -17,6 +18,7 @@ const visits: Visits<Routes> = {
   ...staffVisits,
   ...articlesVisits,
   ...licenceVisits,
+  ...ridesVisits,
 };
 
 export const VISITS = Object.entries<Visit>(visits);

@@ -2,6 +2,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { DEMO_LOGINS, DEMO_PASSWORD, demoEmail } from '../../logins';
 import { inAirplaneMode, setAirplaneMode } from '../airplaneMode';
 import { devHandle } from '../handle';
+import { LocationControls } from './LocationControls';
 import { ServerControls } from './ServerControls';
 
 const wide = matchMedia('(min-width: 860px)');
@@ -36,6 +37,7 @@ export function Panel(): ReactNode {
         />
         Airplane mode
       </label>
+      <LocationControls />
       <ServerControls />
     </>
   );

@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Motorbike from 'lucide-react-native/icons/motorbike';
+import Route from 'lucide-react-native/icons/route';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useGo } from '../../hooks/useGo';
@@ -14,6 +15,7 @@ const CATEGORIES: { route: PlainRoute; icon: LucideIcon; label: ParseKeys }[] = 
   { route: 'NewBikes', icon: Motorbike, label: 'catalogue.newBikes' },
   { route: 'Electric', icon: Zap, label: 'catalogue.electric' },
   { route: 'Licence', icon: GraduationCap, label: 'licence.title' },
+  { route: 'Rides', icon: Route, label: 'rides.title' },
 ];
 
 export function CategoryTiles(): ReactNode {

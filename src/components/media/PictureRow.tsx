@@ -5,7 +5,9 @@ import { Column, Inline, Tap, Txt } from '../ui';
 import { Picture } from './Picture';
 
 export interface PictureRowProps {
-  photoUrl: string | null | undefined;
+  photoUrl?: string | null;
+  /** Stands in place of the photo. */
+  drawing?: ReactNode;
   title: string;
   /** Short lines under the title. */
   facts: readonly string[];
@@ -22,6 +24,7 @@ export interface PictureRowProps {
 /** The row of every list of things with a picture. */
 export function PictureRow({
   photoUrl,
+  drawing,
   title,
   facts,
   price,
@@ -33,7 +36,11 @@ export function PictureRow({
   return (
     <View>
       <Tap onPress={onPress} style={styles.row}>
-        <Picture url={photoUrl} style={styles.picture} />
+        {drawing ? (
+          <View style={styles.picture}>{drawing}</View>
+        ) : (
+          <Picture url={photoUrl} style={styles.picture} />
+        )}
         <Column fill gap="xs" style={styles.words}>
           <Column style={styles.top}>
             <Txt kind="name" numberOfLines={2} style={!!corner && styles.besideCorner}>

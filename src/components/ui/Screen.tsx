@@ -29,6 +29,8 @@ export interface ScreenFrameProps {
   fixed?: boolean;
   /** Names what is shown, on a screen that turns pages. Each new one starts at the top. */
   page?: string;
+  /** It needs no network, so it shows no offline banner. */
+  worksOffline?: boolean;
   children: ReactNode;
 }
 
@@ -66,6 +68,7 @@ export function Screen({
   footer,
   fixed,
   page,
+  worksOffline,
   children,
 }: ScreenFrameProps): ReactNode {
   const { t } = useLocale();
@@ -96,7 +99,7 @@ export function Screen({
         </Column>
         {actions}
       </Inline>
-      <RetryBanner />
+      {!worksOffline && <RetryBanner />}
       {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       {fixed ? (
         <Column fill>{children}</Column>

@@ -40,13 +40,13 @@ export function isWithdrawn(error: unknown): boolean {
 
 /** Loads plain JSON, and keeps it on the phone for next time. */
 export function useLoad<Data>(
-  options: LoadOptions & { load: () => Promise<Data> },
+  options: LoadOptions & { load: () => Promise<Data>; worksOffline?: boolean },
 ): Loadable<Data> {
   const { data, error, refetch } = useQuery({
     ...queryTiming(options),
     queryKey: useQueryKey(options),
     queryFn: () => {
-      checkOnline();
+      if (!options.worksOffline) checkOnline();
       return options.load();
     },
   });

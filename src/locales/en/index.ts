@@ -10,6 +10,8 @@ import { staff, staffErrors } from './staff';
 import { articles } from './articles';
 import { licence } from './licence';
 import { playback } from './playback';
+import { places } from './places';
+import { rides, ridesErrors } from './rides';
 
 export const en = {
   accounts,
@@ -23,11 +25,14 @@ export const en = {
   articles,
   licence,
   playback,
+  places,
+  rides,
   errors: {
     ...accountsErrors,
     ...catalogueErrors,
     ...commonErrors,
     ...mediaErrors,
     ...staffErrors,
+    ...ridesErrors,
   } satisfies Record<ErrorCode, string>,
 };

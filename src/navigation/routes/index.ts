@@ -6,6 +6,7 @@ import { homeRoutes } from './home';
 import { staffRoutes } from './staff';
 import { articlesRoutes } from './articles';
 import { licenceRoutes } from './licence';
+import { ridesRoutes } from './rides';
 
 export const ROUTES: RouteTable<Routes> = {
   ...homeRoutes,
@@ -14,4 +15,5 @@ export const ROUTES: RouteTable<Routes> = {
   ...accountsRoutes,
   ...articlesRoutes,
   ...licenceRoutes,
+  ...ridesRoutes,
 };

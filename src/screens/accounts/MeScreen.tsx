@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Heart from 'lucide-react-native/icons/heart';
 import Motorbike from 'lucide-react-native/icons/motorbike';
+import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -34,6 +35,7 @@ export function MeScreen(): ReactNode {
           label={t('accounts.garage.title')}
           onPress={() => go.navigate('Garage')}
         />
+        <Row icon={Route} label={t('rides.mine.title')} onPress={() => go.navigate('MyRides')} />
         <Row
           icon={Heart}
           label={t('accounts.favourites.title')}

@@ -4,6 +4,7 @@ import type { HomeRoutes } from './home';
 import type { StaffRoutes } from './staff';
 import type { ArticlesRoutes } from './articles';
 import type { LicenceRoutes } from './licence';
+import type { RidesRoutes } from './rides';
 
 /** Every route and its params. A route with a link takes only strings, since a path holds no more. */
 export type Routes = HomeRoutes &
@@ -11,6 +12,7 @@ export type Routes = HomeRoutes &
   AccountsRoutes &
   ArticlesRoutes &
   LicenceRoutes &
+  RidesRoutes &
   StaffRoutes;
 
 /** A route that opens with no params. */

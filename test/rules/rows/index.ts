@@ -3,6 +3,7 @@ import { catalogueRows } from './catalogue';
 import { staffRows } from './staff';
 import { articlesRows } from './articles';
 import { licenceRows } from './licence';
+import { ridesRows } from './rides';
 
 export const ROWS = [
   // One list per area.
@@ -11,4 +12,5 @@ export const ROWS = [
   ...staffRows,
   ...articlesRows,
   ...licenceRows,
+  ...ridesRows,
 ];
