@@ -4,7 +4,15 @@ import { idSchema } from '../core/documents';
 import { bilingualSchema } from '../core/language';
 import { textField } from '../input/fields';
 
-export const ENTRY_KINDS = ['brand', 'model', 'article', 'question', 'tip', 'lesson'] as const;
+export const ENTRY_KINDS = [
+  'brand',
+  'model',
+  'article',
+  'question',
+  'tip',
+  'lesson',
+  'route',
+] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 const entry = z.object({ kind: z.enum(ENTRY_KINDS), id: idSchema });

@@ -2,6 +2,7 @@ import type { EntryKind } from '../../../domain/staff/editing';
 import { articleEditor } from '../articles/editor';
 import { brandEditor, modelEditor } from '../catalogue/editors';
 import { lessonEditor, questionEditor, tipEditor } from '../licence/editors';
+import { routeEditor } from '../rides/editor';
 import type { Editor } from './editor';
 
 export const EDITORS: Record<EntryKind, Editor> = {
@@ -11,4 +12,5 @@ export const EDITORS: Record<EntryKind, Editor> = {
   question: questionEditor,
   tip: tipEditor,
   lesson: lessonEditor,
+  route: routeEditor,
 };

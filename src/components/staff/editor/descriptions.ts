@@ -3,6 +3,7 @@ import { article } from './articles';
 import { brand, model } from './catalogue';
 import type { EntryDescription } from './description';
 import { lesson, question, tip } from './licence';
+import { route } from './rides';
 
 export const DESCRIPTIONS: Record<EntryKind, EntryDescription> = {
   brand,
@@ -11,4 +12,5 @@ export const DESCRIPTIONS: Record<EntryKind, EntryDescription> = {
   question,
   tip,
   lesson,
+  route,
 };
