@@ -1,0 +1,2 @@
+export type PaymentsError =
+  'paymentsClosed' | 'payoutAccountNeeded' | 'payoutPending' | 'cardInvalid' | 'alipayInvalid';

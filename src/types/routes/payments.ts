@@ -1,0 +1,3 @@
+export type PaymentsRoutes = {
+  PayoutAccount: undefined;
+};
