@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { noop } from 'es-toolkit/function';
+import { sumBy } from 'es-toolkit/math';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { unreadIn, type Thread } from '../../../domain/chat/thread';
+import {
+  readConversations,
+  sendReadMark,
+  threadFeed,
+  unreadThreadsFeed,
+  type Conversation,
+} from '../../services/chat/threads';
+import { queryClient } from '../../stores/queries';
+import { useHasAccess, useOwner } from '../accounts/useSession';
+import { useCutOff } from '../data/useConnection';
+import { useLive } from '../data/useLive';
+import type { Loadable } from '../data/useLoad';
+import { usePages, type Paged } from '../data/usePages';
+
+const CONVERSATIONS = ['conversations'];
+
+/** The unread messages of the rider's ten latest unread threads. */
+export function useUnreadMessages(): number {
+  const uid = useOwner();
+  const { data = [] } = useLive({
+    key: ['unreadThreads'],
+    enabled: useHasAccess('rider'),
+    feed: unreadThreadsFeed(uid),
+  });
+  return sumBy(data, thread => unreadIn(thread, uid));
+}
+
+/** Loads the conversation list again, if it is open, whenever `sign` changes. */
+function useListFollows(sign: unknown): void {
+  const seen = useRef(sign);
+  useEffect(() => {
+    if (seen.current !== sign) void queryClient.invalidateQueries({ queryKey: CONVERSATIONS });
+    seen.current = sign;
+  }, [sign]);
+}
+
+export function useConversations(): Paged<Conversation> {
+  const uid = useOwner();
+  useListFollows(useUnreadMessages());
+  return usePages({ key: CONVERSATIONS, load: after => readConversations(uid, after) });
+}
+
+export function useThread(id: string): Loadable<Thread> {
+  return useLive({ key: ['thread', id], feed: threadFeed(id) });
+}
+
+const watchAppFocus = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
+
+/** Marks a thread as read while it is in view. A mark that is lost is sent again on reconnecting. */
+export function useReading(thread: Thread): void {
+  const { id, lastAt } = thread;
+  const unread = unreadIn(thread, useOwner()) > 0;
+  const onTop = useIsFocused();
+  const appInFront = useSyncExternalStore(watchAppFocus, () => focusManager.isFocused());
+  const due = !useCutOff() && unread && onTop && appInFront;
+  useListFollows(lastAt);
+  useEffect(() => {
+    if (due && lastAt !== null) sendReadMark(id, lastAt).catch(noop);
+  }, [due, id, lastAt]);
+}

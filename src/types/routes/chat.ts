@@ -1,0 +1,4 @@
+export type ChatRoutes = {
+  Conversations: undefined;
+  Thread: { threadId: string };
+};
