@@ -1,0 +1,5 @@
+import { disputeQueue, listingQueue } from '../market/queues';
+import type { QueueKind } from './queueKind';
+
+/** The tabs of the staff queue, in order. */
+export const QUEUE_KINDS: readonly [QueueKind, ...QueueKind[]] = [listingQueue, disputeQueue];

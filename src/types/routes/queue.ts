@@ -1,0 +1,3 @@
+export type QueueRoutes = {
+  StaffQueue: { tab?: string } | undefined;
+};
