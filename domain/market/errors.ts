@@ -1,0 +1,15 @@
+export type MarketError =
+  | 'yearOutside'
+  | 'monthUnclear'
+  | 'monthInFuture'
+  | 'registeredTooEarly'
+  | 'priceNotLower'
+  | 'listingLocked'
+  | 'listingUnavailable'
+  | 'listingHeld'
+  | 'listingPriceChanged'
+  | 'ownListing'
+  | 'holdElsewhere'
+  | 'holdsUsedUp'
+  | 'tradeInFlight'
+  | 'savedSearchesFull';
