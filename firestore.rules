@@ -27,6 +27,10 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid && isRider();
     }
 
+    function isAmong(uids) {
+      return request.auth != null && request.auth.uid in uids && isRider();
+    }
+
     function hasRole(role) {
       return request.auth != null && request.auth.token.get('role', '') == role
         && isRider() && account().role == role;
@@ -169,7 +173,8 @@ service cloud.firestore {
     match /favourites/{uid} {
       allow get: if isSelf(uid);
       allow create, update: if isSelf(uid)
-        && incoming().keys().hasOnly(['model', 'route'])
+        && incoming().keys().hasOnly(['model', 'listing', 'route'])
+        && isIdList(incoming().get('listing', []), 200)
         && isIdList(incoming().get('route', []), 200)
         && isIdList(incoming().get('model', []), 200);
     }
@@ -271,6 +276,54 @@ service cloud.firestore {
 
     match /rideTotals/{id} {
       allow list: if isPaged() && resource.data.listed == true;
+    }
+
+    // Market
+
+    match /listings/{id} {
+      function isPublic() {
+        return resource.data.status in ['live', 'reserved', 'sold'];
+      }
+
+      allow get: if isPublic() || isSelf(resource.data.sellerId);
+      allow list: if isPaged() && (isPublic() || isSelf(resource.data.sellerId));
+      allow read: if hasRole('staff');
+    }
+
+    match /savedSearches/{id} {
+      allow read: if isSelf(resource.data.userId);
+      allow delete: if deletesOwn();
+    }
+
+    match /escrowOrders/{id} {
+      allow read: if isAmong(resource.data.partyIds) || hasRole('staff');
+    }
+
+    // Payments
+
+    match /payoutAccounts/{uid} {
+      allow get: if isSelf(uid);
+    }
+
+    // Chat
+
+    match /threads/{threadId} {
+      function isMember() {
+        return isAmong(get(/databases/$(database)/documents/threads/$(threadId)).data.memberIds);
+      }
+
+      allow read: if isAmong(resource.data.memberIds) || isAmong(resource.data.unreadIds);
+
+      match /messages/{id} {
+        allow get: if isMember();
+        allow list: if isPaged() && isMember();
+        allow create: if isSelf(incoming().userId) && isMember()
+          && hasExactly(['threadId', 'userId', 'clientId', 'text', 'sentAt'])
+          && incoming().threadId == threadId
+          && isId(incoming().clientId)
+          && isText(incoming().text, 1, 1000)
+          && incoming().sentAt == request.time;
+      }
     }
 
     // Inbox

@@ -1,9 +1,11 @@
 import type { Cadence, Sender } from '../functions/src/core/server';
 import { functionAddress, type Ports } from './addresses';
+import type { SandboxOutcome } from './payments/sandboxGateway';
 
 export interface ControlOrder {
   advanceMs?: number;
   jobs?: Cadence[];
+  pay?: { ticket: string; outcome: SandboxOutcome };
 }
 
 export interface ControlState {
@@ -11,7 +13,7 @@ export interface ControlState {
   outbox: Parameters<Sender>[0][];
 }
 
-/** Moves the dev server's clock, runs its jobs, and reads its outbox. */
+/** Moves the dev server's clock, runs its jobs, answers a sandbox charge, and reads its outbox. */
 export async function control(ports: Ports, order: ControlOrder = {}): Promise<ControlState> {
   const response = await fetch(functionAddress(ports, 'control'), {
     method: 'POST',

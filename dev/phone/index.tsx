@@ -7,6 +7,7 @@ import { call } from '../../src/services/firebase/call';
 import { recorder } from '../../src/stores/rides/recorder';
 import { portsAt } from '../addresses';
 import { emulatorSettings, onEmulators } from '../emulatorClients';
+import { sandboxSheet } from '../payments/sandboxSheet';
 
 const ports = portsAt(0);
 const settings = emulatorSettings(ports);
@@ -15,5 +16,6 @@ const platform = phonePlatform(settings, onEmulators(phoneFirebase(settings), po
   idToken,
   receiveFixes: recorder.receive,
 });
+platform.PaymentSheet = sandboxSheet(ports);
 
 registerRootComponent(() => <App platform={platform} />);

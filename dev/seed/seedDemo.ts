@@ -3,6 +3,7 @@ import type { StandIns } from '../functions/standIns';
 import { seedAccounts } from './accounts/seedAccounts';
 import { seedCatalogue } from './catalogue/seedCatalogue';
 import { seedOwners } from './catalogue/seedOwners';
+import { seedMarket } from './market/seedMarket';
 import { createPictures } from './pictures';
 import { seededRandom } from './random';
 import { seedRides } from './rides/seedRides';
@@ -17,6 +18,7 @@ const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [
   seedArticles,
   seedLicence,
   seedRides,
+  seedMarket,
 ];
 
 export async function seedDemo(

@@ -9,6 +9,7 @@ import { showToast } from '../../src/stores/overlays';
 import { recorder } from '../../src/stores/rides/recorder';
 import type { Platform } from '../../src/types/platform';
 import { emulatorSettings, onEmulators } from '../emulatorClients';
+import { sandboxSheet } from '../payments/sandboxSheet';
 import { browserConnection } from './airplaneMode';
 import { browserAlerts } from './alerts';
 import { download } from './download';
@@ -41,6 +42,7 @@ export function browserPlatform(): Platform {
     MapView,
     location: replayedLocator(recorder.receive),
     shareFile: download,
+    PaymentSheet: sandboxSheet(ports),
     share: ({ url }) => Promise.resolve(showToast(`A phone would now share ${url}`)),
     openSettings: () => Promise.resolve(showToast('A phone would now open its settings')),
   };

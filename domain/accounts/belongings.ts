@@ -24,6 +24,7 @@ export const MAX_FAVOURITES = 200;
 export const favouritesSchema = z.object({
   model: z.array(z.string()).default([]),
   route: z.array(z.string()).default([]),
+  listing: z.array(z.string()).default([]),
 });
 export type Favourites = z.infer<typeof favouritesSchema>;
 export type FavouriteKind = keyof Favourites;

@@ -1,9 +1,11 @@
 import type { AccountsError } from '../accounts/errors';
 import type { CatalogueError } from '../catalogue/errors';
 import type { InputError } from '../input/errors';
+import type { MarketError } from '../market/errors';
 import type { MediaError } from '../media/errors';
 import type { StaffError } from '../staff/errors';
 import type { RidesError } from '../rides/errors';
+import type { PaymentsError } from '../payments/errors';
 
 type CoreError =
   | 'offline'
@@ -12,11 +14,20 @@ type CoreError =
   | 'notFound'
   | 'notAllowed'
   | 'tooManyRequests'
+  | 'movedOn'
   | 'busy';
 
 /** Every reason for which Hairpin says no. Each has a sentence under `errors` in both languages. */
 export type ErrorCode =
-  CoreError | InputError | AccountsError | CatalogueError | MediaError | RidesError | StaffError;
+  | CoreError
+  | InputError
+  | AccountsError
+  | CatalogueError
+  | MediaError
+  | MarketError
+  | PaymentsError
+  | RidesError
+  | StaffError;
 
 export type ErrorValues = Record<string, string | number>;
 

@@ -1,14 +1,20 @@
 import { z } from 'zod';
 import { accountNotices } from '../accounts/notices';
+import { chatNotices } from '../chat/notices';
 import { contract } from '../core/contract';
 import { idSchema, timeSchema } from '../core/documents';
 import { bilingualSchema, type Language } from '../core/language';
 import { staffNotices } from '../staff/notices';
+import { marketNotices } from '../market/notices';
+import { paymentNotices } from '../payments/notices';
 import type { NoticeTemplate } from './template';
 
 const templates = {
   ...accountNotices,
   ...staffNotices,
+  ...marketNotices,
+  ...paymentNotices,
+  ...chatNotices,
 };
 
 export type NoticeKey = keyof typeof templates;

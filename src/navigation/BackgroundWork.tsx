@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { usePlatform } from '../context/platform';
 import { useMailLanguage } from '../hooks/accounts/usePreferences';
 import { useHasAccess, useOwner } from '../hooks/accounts/useSession';
+import { useOutbox } from '../hooks/chat/useMessages';
 import { useAlertLinks, useNoticeAlerts } from '../hooks/inbox/useAlerts';
 import { useRideWork } from '../hooks/rides/useRideWork';
 import { signInPrompt } from '../stores/session';
@@ -32,6 +33,7 @@ function RiderWork({ uid }: { uid: string }): null {
   useNoticeAlerts();
   useMailLanguage();
   useExamDelivery(uid);
+  useOutbox();
   return null;
 }
 

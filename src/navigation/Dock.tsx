@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import House from 'lucide-react-native/icons/house';
+import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +8,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RideButton } from '../components/rides/RideButton';
 import { Tap, Txt } from '../components/ui';
 import { colors, DOCK_HEIGHT, radii, space } from '../constants/theme';
+import { useUnreadMessages } from '../hooks/chat/useThreads';
 import { useUnread } from '../hooks/inbox/useInbox';
 import { useGo } from '../hooks/useGo';
 import { useLocale } from '../hooks/useLocale';
 
 const STOPS = [
   { name: 'Home', icon: House, label: 'home.tab' },
+  { name: 'Market', icon: Tag, label: 'market.tab' },
   { name: 'Me', icon: UserRound, label: 'accounts.me' },
 ] as const;
 
@@ -29,7 +32,7 @@ function DockStop({
 }): ReactNode {
   const { t } = useLocale();
   const go = useGo();
-  const unread = useUnread().count > 0 && name === 'Me';
+  const unread = useUnread().count + useUnreadMessages() > 0 && name === 'Me';
 
   // Home stays at the bottom of the stack, so Back from any other stop leads there.
   const open = (): void => {

@@ -7,6 +7,7 @@ import type { Contract } from '../../domain/core/contract';
 import type { PasskeyCredential, PasskeyOptions } from '../../domain/accounts/passkeys';
 import type { DeviceFiles, MediaStore } from './media';
 import type { FixReceiver, Locator, MapViewProps } from './places';
+import type { PaymentSheetProps } from './payments';
 
 export interface FirebaseClients {
   auth: Auth;
@@ -81,6 +82,8 @@ export interface Platform {
   MapView: ComponentType<MapViewProps>;
   location: Locator;
   shareFile: (file: { name: string; type: string; text: string }) => Promise<void>;
+  /** Without one, online payment is closed. */
+  PaymentSheet?: ComponentType<PaymentSheetProps>;
   share: (content: { title: string; url: string }) => Promise<void>;
   /** Reports whether the phone has a network, now and at every change. */
   watchConnection: (onChange: (connected: boolean) => void) => void;

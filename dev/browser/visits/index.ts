@@ -8,6 +8,10 @@ import { accountsVisits } from './accounts';
 import { catalogueVisits } from './catalogue';
 import { staffVisits } from './staff';
 import { ridesVisits } from './rides';
+import { marketVisits } from './market';
+import { chatVisits } from './chat';
+import { paymentsVisits } from './payments';
+import { queueVisits } from './queue';
 import type { Visit, Visits } from './visit';
 import { articlesVisits } from './articles';
 import { licenceVisits } from './licence';
@@ -19,6 +23,10 @@ const visits: Visits<Routes> = {
   ...articlesVisits,
   ...licenceVisits,
   ...ridesVisits,
+  ...marketVisits,
+  ...chatVisits,
+  ...paymentsVisits,
+  ...queueVisits,
 };
 
 export const VISITS = Object.entries<Visit>(visits);

@@ -3,6 +3,8 @@ import type { DocumentData, Firestore } from 'firebase-admin/firestore';
 import type { Account, Identity } from '../../../domain/accounts/account';
 import type { Channel } from '../../../domain/accounts/signIn';
 import type { Contract } from '../../../domain/core/contract';
+import type { PaymentGateway } from '../payments/gateway';
+import type { Payable } from '../payments/payable';
 
 export interface Settings {
   /** Keys the hashes of sign-in codes, addresses and viewers. */
@@ -45,6 +47,8 @@ export interface Server extends Backend {
   settings: Settings;
   senders: Partial<Record<Channel, Sender>>;
   blobs: BlobStore;
+  /** Without one, online payment is closed. */
+  gateway?: PaymentGateway;
   areas: readonly Area[];
 }
 
@@ -99,6 +103,7 @@ export interface Area {
   mediaFields?: readonly MediaField[];
   /** Takes a suspended rider's offers out of sight, or brings them back. It may run again. */
   onSuspension?(server: Server, uid: string, suspended: boolean): Promise<void>;
+  payables?: readonly Payable[];
   /** Throws a refusal that names what must finish before the rider may delete their account. */
   checkErasable?(server: Server, uid: string): Promise<void>;
   /** Removes or anonymises what the area holds of a rider. It may run again after an interruption. */

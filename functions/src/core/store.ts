@@ -7,6 +7,7 @@ import {
   type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
+  type WriteBatch,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { plainDocument } from '../../../domain/core/documents';
@@ -73,20 +74,22 @@ const LOST_RACE = [
 /**
  * Changes one contended document without taking locks: it writes only if nobody wrote since it
  * read, and otherwise decides again. `decide` gives the fields to write, or null for none.
+ * What it adds to `batch` commits with those fields or not at all.
  * Resolves to the snapshot that the final decision saw.
  */
 export async function amend(
   ref: DocumentReference,
-  decide: (current: DocumentSnapshot) => object | null | Promise<object | null>,
+  decide: (current: DocumentSnapshot, batch: WriteBatch) => object | null | Promise<object | null>,
 ): Promise<DocumentSnapshot> {
   for (let attempt = 1; attempt <= AMEND_ATTEMPTS; attempt++) {
     const current = await ref.get();
-    const fields = await decide(current);
+    const batch = ref.firestore.batch();
+    const fields = await decide(current, batch);
     if (!fields) return current;
     try {
-      await (current.exists
-        ? ref.update(stored(fields), { lastUpdateTime: current.updateTime })
-        : ref.create(stored(fields)));
+      if (current.exists) batch.update(ref, stored(fields), { lastUpdateTime: current.updateTime });
+      else batch.create(ref, stored(fields));
+      await batch.commit();
       return current;
     } catch (error) {
       if (!hasCode(error, ...LOST_RACE)) throw error;

@@ -8,7 +8,7 @@ import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useRanking } from '../../hooks/catalogue/useModel';
 import { useLocale } from '../../hooks/useLocale';
 import { dotted } from '../../utils/text';
-import { Thumbnail } from '../media/Picture';
+import { Thumb } from '../media/Thumb';
 import {
   EmptyState,
   Loaded,
@@ -35,7 +35,7 @@ function ModelChoices({ onChange, onClose }: ModelSheetProps): ReactNode {
   const choice = (model: ModelCard): ReactNode => (
     <Row
       key={model.id}
-      leading={<Thumbnail url={model.photoUrl} />}
+      leading={<Thumb url={model.photoUrl} />}
       label={modelTitle(language, model)}
       detail={dotted(model.year, yuan(model.suggestedPrice))}
       onPress={() => {

@@ -7,6 +7,7 @@ import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 import { BrandRow } from '../catalogue/BrandRow';
 import { ModelRow } from '../catalogue/ModelRow';
+import { ListingHits } from '../market/ListingHits';
 import { EmptyState, Loaded } from '../ui';
 import { SearchGroup } from './SearchGroup';
 import { useArticleHits } from '../../hooks/articles/useArticles';
@@ -62,6 +63,7 @@ export function SearchHits({ query }: { query: string }): ReactNode {
           {() => null}
         </Loaded>
       )}
+      {hits.data && <ListingHits hits={hits.data} />}
     </>
   );
 }

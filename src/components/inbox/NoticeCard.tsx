@@ -1,5 +1,8 @@
 import { useLinkTo } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import Handshake from 'lucide-react-native/icons/handshake';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Tag from 'lucide-react-native/icons/tag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +15,9 @@ import { Column, Tap, Txt } from '../ui';
 
 export const KIND_ICONS: Record<NoticeKind, LucideIcon> = {
   account: ShieldCheck,
+  trades: Handshake,
+  watching: Tag,
+  messages: MessageCircle,
 };
 
 export function NoticeCard({ notice }: { notice: Notice }): ReactNode {

@@ -1,5 +1,5 @@
 import { keysOfQuery } from '../../../domain/input/searchKeys';
-import { useDebounced } from '../useDebounced';
+import { useSettled } from '../useSettled';
 import { atHand, useLoad, type Loadable } from './useLoad';
 
 /** Searches the server once typing pauses. Each query's hits are kept on the phone. */
@@ -10,7 +10,7 @@ export function useSearch<Hit>(
 ): Loadable<Hit[]> {
   const keys = keysOfQuery(query);
   const typed = keys.join(' ');
-  const pausedAt = useDebounced(typed);
+  const pausedAt = useSettled(typed, '');
 
   const hits = useLoad({
     key: [name, 'search', typed],

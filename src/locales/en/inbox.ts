@@ -7,5 +7,8 @@ export const inbox = {
     'A kind that is off raises no alert and sends no mail or SMS. It still shows in your list.',
   kinds: {
     account: 'Account and security',
+    trades: 'Listings and escrow',
+    watching: 'Price cuts and matches',
+    messages: 'Chat messages',
   },
 };

@@ -6,5 +6,8 @@ export const inbox = {
   mutedHint: '关闭后不再弹出提醒，也不发邮件或短信，通知列表里仍可查看。',
   kinds: {
     account: '账号与安全',
+    trades: '车源与交易',
+    watching: '降价与订阅',
+    messages: '聊天消息',
   },
 };

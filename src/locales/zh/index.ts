@@ -12,6 +12,12 @@ import { licence } from './licence';
 import { playback } from './playback';
 import { places } from './places';
 import { rides, ridesErrors } from './rides';
+import { chat } from './chat';
+import { escrow } from './escrow';
+import { market, marketErrors } from './market';
+import { payments, paymentsErrors } from './payments';
+import { queue } from './queue';
+import { steps, stepsErrors } from './steps';
 
 export const zh = {
   accounts,
@@ -27,6 +33,12 @@ export const zh = {
   playback,
   places,
   rides,
+  chat,
+  escrow,
+  market,
+  payments,
+  queue,
+  steps,
   errors: {
     ...accountsErrors,
     ...catalogueErrors,
@@ -34,5 +46,8 @@ export const zh = {
     ...mediaErrors,
     ...staffErrors,
     ...ridesErrors,
+    ...marketErrors,
+    ...paymentsErrors,
+    ...stepsErrors,
   } satisfies Record<ErrorCode, string>,
 };

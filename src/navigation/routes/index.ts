@@ -7,6 +7,10 @@ import { staffRoutes } from './staff';
 import { articlesRoutes } from './articles';
 import { licenceRoutes } from './licence';
 import { ridesRoutes } from './rides';
+import { marketRoutes } from './market';
+import { chatRoutes } from './chat';
+import { paymentsRoutes } from './payments';
+import { queueRoutes } from './queue';
 
 export const ROUTES: RouteTable<Routes> = {
   ...homeRoutes,
@@ -16,4 +20,8 @@ export const ROUTES: RouteTable<Routes> = {
   ...articlesRoutes,
   ...licenceRoutes,
   ...ridesRoutes,
+  ...marketRoutes,
+  ...chatRoutes,
+  ...paymentsRoutes,
+  ...queueRoutes,
 };

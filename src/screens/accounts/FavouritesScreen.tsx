@@ -1,7 +1,9 @@
 import Heart from 'lucide-react-native/icons/heart';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
+import type { FavouriteKind } from '../../../domain/accounts/belongings';
 import { ModelRow } from '../../components/catalogue/ModelRow';
-import { LoadedScreen, PagedList, Screen } from '../../components/ui';
+import { FavouriteListings } from '../../components/market/FavouriteListings';
+import { LoadedScreen, PagedList, Screen, Tabs } from '../../components/ui';
 import { useHearted } from '../../hooks/accounts/useFavourites';
 import { useModelCards } from '../../hooks/catalogue/useCatalogue';
 import { useGo } from '../../hooks/useGo';
@@ -25,15 +27,26 @@ function FavouriteModels({ ids }: { ids: readonly string[] }): ReactNode {
   );
 }
 
+const KINDS = {
+  model: { label: 'catalogue.newBikes', List: FavouriteModels },
+  listing: { label: 'market.usedBikes', List: FavouriteListings },
+} as const;
+
 export function FavouritesScreen(): ReactNode {
   const { t } = useLocale();
   const title = t('accounts.favourites.title');
   const source = useHearted();
+  const [kind, setKind] = useState<FavouriteKind>('model');
+  const tabs = (Object.keys(KINDS) as FavouriteKind[]).map(value => ({
+    value,
+    label: t(KINDS[value].label),
+  }));
+  const { List } = KINDS[kind];
   return (
     <LoadedScreen title={title} source={source} skeleton={[124, 124]}>
       {favourites => (
-        <Screen fixed title={title}>
-          <FavouriteModels ids={favourites.model} />
+        <Screen fixed title={title} toolbar={<Tabs tabs={tabs} value={kind} onChange={setKind} />}>
+          <List ids={favourites[kind]} />
         </Screen>
       )}
     </LoadedScreen>

@@ -7,7 +7,12 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { IdentityCard } from '../../components/accounts/IdentityCard';
+import { MessagesRow } from '../../components/chat/MessagesRow';
+import { MarketRows } from '../../components/market/MarketRows';
+import { QueueRow } from '../../components/queue/QueueRow';
+import { StaffRows } from '../../components/staff/StaffRows';
 import { Row, RowGroup, Screen } from '../../components/ui';
+import { useHasAccess } from '../../hooks/accounts/useSession';
 import { useDraftList } from '../../hooks/forms/useDraftList';
 import { useUnread } from '../../hooks/inbox/useInbox';
 import { useGo } from '../../hooks/useGo';
@@ -28,7 +33,14 @@ export function MeScreen(): ReactNode {
           count={unread}
           onPress={() => go.navigate('Inbox')}
         />
+        <MessagesRow />
       </RowGroup>
+      {useHasAccess('staff') && (
+        <RowGroup title={t('queue.group')}>
+          <QueueRow />
+          <StaffRows />
+        </RowGroup>
+      )}
       <RowGroup title={t('accounts.groups.mine')}>
         <Row
           icon={Motorbike}
@@ -48,6 +60,7 @@ export function MeScreen(): ReactNode {
           onPress={() => go.navigate('Drafts')}
         />
       </RowGroup>
+      <MarketRows />
       <RowGroup title={t('accounts.groups.account')}>
         <Row
           icon={ShieldCheck}

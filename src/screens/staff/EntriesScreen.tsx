@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { Thumbnail } from '../../components/media/Picture';
+import { Thumb } from '../../components/media/Thumb';
 import { DESCRIPTIONS } from '../../components/staff/editor/descriptions';
 import {
   Column,
@@ -14,7 +14,7 @@ import {
   Tabs,
 } from '../../components/ui';
 import { useEntries } from '../../hooks/staff/useEntries';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useSettled } from '../../hooks/useSettled';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../types/routes';
@@ -31,7 +31,7 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactNode {
   const entries = useEntries({
     kind,
     archived: shelf === 'archived',
-    query: useDebounced(typed.trim()),
+    query: useSettled(typed.trim()),
   });
   const add = { label: t('staff.editor.add'), onPress: () => go.navigate('EditEntry', { kind }) };
 
@@ -61,7 +61,7 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactNode {
           <RowGroup>
             <Row
               icon={icon}
-              leading={photoUrl === undefined ? undefined : <Thumbnail url={photoUrl} />}
+              leading={photoUrl === undefined ? undefined : <Thumb url={photoUrl} />}
               label={title[language] || title.zh}
               detail={detail}
               trailing={draft ? <Pill tone="caution" label={t('staff.editor.draft')} /> : undefined}

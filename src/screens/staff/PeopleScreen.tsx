@@ -5,7 +5,7 @@ import { Avatar } from '../../components/accounts/Avatar';
 import { PersonPill } from '../../components/staff/PersonPill';
 import { PagedList, Row, RowGroup, Screen, SearchBox, Txt } from '../../components/ui';
 import { usePeople } from '../../hooks/staff/usePeople';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useSettled } from '../../hooks/useSettled';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 
@@ -13,7 +13,7 @@ export function PeopleScreen(): ReactNode {
   const { t } = useLocale();
   const go = useGo();
   const [typed, setTyped] = useState('');
-  const query = useDebounced(typed.trim());
+  const query = useSettled(typed.trim());
   const people = usePeople(query);
   return (
     <Screen

@@ -20,7 +20,7 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 import { plainDocument } from '../../../domain/core/documents';
-import { Refusal } from '../../../domain/core/errors';
+import { isRefusal, Refusal } from '../../../domain/core/errors';
 import { firebase } from './clients';
 import { answered } from './failures';
 
@@ -80,6 +80,14 @@ export async function readIfPresent<Doc>(
   patienceMs?: number,
 ): Promise<Doc | null> {
   return parseOne(await answered(getDocFromServer(doc(firebase().db, path)), patienceMs), schema);
+}
+
+/** Gives null for a document that the rules hide, as for one that is missing. */
+export function readIfAllowed<Doc>(path: string, schema: z.ZodType<Doc>): Promise<Doc | null> {
+  return readIfPresent(path, schema).catch((error: unknown) => {
+    if (!isRefusal(error, 'notAllowed')) throw error;
+    return null;
+  });
 }
 
 export async function readDoc<Doc>(

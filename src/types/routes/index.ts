@@ -5,6 +5,10 @@ import type { StaffRoutes } from './staff';
 import type { ArticlesRoutes } from './articles';
 import type { LicenceRoutes } from './licence';
 import type { RidesRoutes } from './rides';
+import type { MarketRoutes } from './market';
+import type { ChatRoutes } from './chat';
+import type { PaymentsRoutes } from './payments';
+import type { QueueRoutes } from './queue';
 
 /** Every route and its params. A route with a link takes only strings, since a path holds no more. */
 export type Routes = HomeRoutes &
@@ -13,6 +17,10 @@ export type Routes = HomeRoutes &
   ArticlesRoutes &
   LicenceRoutes &
   RidesRoutes &
+  MarketRoutes &
+  ChatRoutes &
+  PaymentsRoutes &
+  QueueRoutes &
   StaffRoutes;
 
 /** A route that opens with no params. */

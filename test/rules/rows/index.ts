@@ -4,6 +4,9 @@ import { staffRows } from './staff';
 import { articlesRows } from './articles';
 import { licenceRows } from './licence';
 import { ridesRows } from './rides';
+import { marketRows } from './market';
+import { chatRows } from './chat';
+import { paymentsRows } from './payments';
 
 export const ROWS = [
   // One list per area.
@@ -13,4 +16,7 @@ export const ROWS = [
   ...articlesRows,
   ...licenceRows,
   ...ridesRows,
+  ...marketRows,
+  ...chatRows,
+  ...paymentsRows,
 ];

@@ -23,7 +23,7 @@ const boundsSchema = z
   .object({ min: bound, max: bound })
   .refine(({ min, max }) => (min ?? 0) <= (max ?? Infinity), because('boundsReversed', {}, 'max'));
 
-function boundsText({ min, max }: Bounds, show: BoundsFilterProps['show']): string {
+export function boundsText({ min, max }: Bounds, show: BoundsFilterProps['show']): string {
   if (min === undefined) return max === undefined ? '' : `≤ ${show(max)}`;
   return max === undefined ? `≥ ${show(min)}` : `${show(min)} – ${show(max)}`;
 }
