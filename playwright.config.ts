@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { contextOptions, launchOptions } from './dev/browser/browser';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   outputDir: '.cache/journeys',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -19,12 +19,16 @@ export function useKeptEdition<Whole>(
   const { data, error, refetch } = useQuery({
     queryKey,
     async queryFn() {
-      let partIds = queryClient.getQueryData(queryKey) ? null : await edition.keptPartIds();
-      if (!partIds) {
-        checkOnline();
-        partIds = (await readManifest()).partIds;
-      }
-      return { version: partIds.join(), whole: await edition.load(partIds) };
+      const open = async (partIds: string[]): Promise<{ version: string; whole: Whole }> => ({
+        version: partIds.join(),
+        whole: await edition.load(partIds),
+      });
+      const keptIds = queryClient.getQueryData(queryKey) ? null : await edition.keptPartIds();
+      // A damaged copy may name parts that the server has since replaced.
+      const kept = keptIds && (await open(keptIds).catch(() => null));
+      if (kept) return kept;
+      checkOnline();
+      return open((await readManifest()).partIds);
     },
     persister: undefined,
     structuralSharing: false,

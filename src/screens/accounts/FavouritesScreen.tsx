@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import type { FavouriteKind } from '../../../domain/accounts/belongings';
 import { ModelRow } from '../../components/catalogue/ModelRow';
 import { FavouriteListings } from '../../components/market/FavouriteListings';
+import { SavedRoutes } from '../../components/rides/RouteLists';
 import { LoadedScreen, PagedList, Screen, Tabs } from '../../components/ui';
 import { useHearted } from '../../hooks/accounts/useFavourites';
 import { useModelCards } from '../../hooks/catalogue/useCatalogue';
@@ -27,9 +28,15 @@ function FavouriteModels({ ids }: { ids: readonly string[] }): ReactNode {
   );
 }
 
+function FavouriteRoutes({ ids }: { ids: readonly string[] }): ReactNode {
+  const go = useGo();
+  return <SavedRoutes ids={ids} onBrowse={() => go.navigate('RidingRoutes')} />;
+}
+
 const KINDS = {
   model: { label: 'catalogue.newBikes', List: FavouriteModels },
   listing: { label: 'market.usedBikes', List: FavouriteListings },
+  route: { label: 'rides.routes.title', List: FavouriteRoutes },
 } as const;
 
 export function FavouritesScreen(): ReactNode {

@@ -30,10 +30,10 @@ export const test = base.extend<{ phone: Phone; newPhone: () => Promise<Phone> }
     expect(phone.undeclaredErrors()).toEqual([]);
   },
 
-  async newPhone({ browser }, use) {
+  async newPhone({ browser, baseURL }, use) {
     const phones: Phone[] = [];
     await use(async () => {
-      phones.push(new Phone(await browser.newPage(contextOptions())));
+      phones.push(new Phone(await browser.newPage({ ...contextOptions(), baseURL })));
       return phones.at(-1);
     });
     const errors = phones.flatMap(phone => phone.undeclaredErrors());
