@@ -29,6 +29,18 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     {
+      displayName: 'phone',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/platform/**/__tests__/*.test.tsx'],
+      modulePathIgnorePatterns: onNode.modulePathIgnorePatterns,
+      resolver: 'react-native-worklets/jest/resolver',
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        '/node_modules/(?!.*(react-native|expo|navigation|firebase|flash-list|gorhom|marked|slugger|decode-uri|query-string|filter-obj|split-on))',
+        '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset|babel-preset-expo)/',
+      ],
+    },
+    {
       ...onNode,
       displayName: 'unit',
       testMatch: ['<rootDir>/{domain,src,platform,scripts,dev}/**/__tests__/*.test.ts'],

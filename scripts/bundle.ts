@@ -94,6 +94,10 @@ for (const platform of ['android', 'ios']) {
 }
 run('npm', 'run', 'build:functions');
 inspect('functions', 'functions/lib/index.js', 'functions/lib/index.js.map');
+// Loading them proves that each function can be defined with no settings at hand, as at a deploy.
+console.log(
+  `functions export: ${run('node', '--print', "Object.keys(require('./functions')).join(', ')").trim()}`,
+);
 
 problems.forEach(problem => console.error(problem));
 process.exitCode = problems.length > 0 ? 1 : 0;

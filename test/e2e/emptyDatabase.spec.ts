@@ -86,7 +86,7 @@ test('@staff the first staff member fills an empty Hairpin, and a rider finds it
   await rider.sees(/^0:0[1-4]$/);
 
   await rider.open('/');
-  await rider.tap(/Riding the 400R/);
+  await rider.find('link', /Riding the 400R/).click();
   await rider.sees('First ride');
   await rider.open('/routes');
   await rider.tap(/Summit loop/);

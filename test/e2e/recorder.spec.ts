@@ -17,13 +17,13 @@ test.describe('@rides', () => {
     await recordAndSave(phone, 2);
     await phone.sees('To upload');
     await phone.restart();
-    await phone.tap(/2 km.*To upload/);
+    await phone.tap(/\b2 km.*To upload/);
     await phone.sees('2.00 km');
     expect(await countOf('tracks', rider)).toBe(1);
 
     await phone.tap('Back');
     await phone.goOnline();
-    await expect(phone.button(/2 km.*Uploaded/)).toBeVisible();
+    await expect(phone.button(/\b2 km.*Uploaded/)).toBeVisible();
     await expect.poll(() => storedFixRows(phone)).toEqual([]);
     await phone.open('/leaderboard');
     await phone.find('tab', 'All time').click();

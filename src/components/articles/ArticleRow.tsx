@@ -30,10 +30,17 @@ export function Dateline({
   );
 }
 
-/** With `lead`, it is the large card that opens a list. */
-export function ArticleRow({ article, lead }: { article: ArticleCard; lead?: boolean }): ReactNode {
+/** With `lead` and a cover, it is the large card that opens a list. */
+export function ArticleRow({
+  article,
+  lead: leads,
+}: {
+  article: ArticleCard;
+  lead?: boolean;
+}): ReactNode {
   const { language } = useLocale();
   const open = useOpenArticle();
+  const lead = leads && article.coverUrl !== null;
   return (
     <Tap role="link" onPress={() => open(article)} style={lead ? styles.lead : styles.row}>
       <View style={lead ? styles.cover : styles.thumb}>

@@ -27,7 +27,7 @@ function LeadCard({ model }: { model: ModelCard }): ReactNode {
       />
       <View style={styles.year}>
         <Txt kind="eyebrow" ink="accent">
-          {t('catalogue.newFor', { year: model.year })}
+          {t('catalogue.modelYear', { year: model.year })}
         </Txt>
       </View>
       <Inline>

@@ -10,7 +10,7 @@ export const catalogue = {
   modelCount: '{{count}} models',
   modelCount_one: '{{count}} model',
   fromPrice: 'from {{price}}',
-  newFor: 'New for {{year}}',
+  modelYear: '{{year}} model',
   aboutOnRoad: 'about {{price}} on the road',
   viewsThisWeek: '{{views}} views in 7 days',
   viewsThisWeek_one: '{{views}} view in 7 days',

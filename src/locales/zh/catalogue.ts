@@ -8,7 +8,7 @@ export const catalogue = {
   brandCount: '{{count}} 个品牌',
   modelCount: '{{count}} 款车型',
   fromPrice: '{{price}} 起',
-  newFor: '{{year}} 新款',
+  modelYear: '{{year}} 款',
   aboutOnRoad: '落地约 {{price}}',
   viewsThisWeek: '近 7 天 {{views}} 次浏览',
   browse: '去看看新车',
