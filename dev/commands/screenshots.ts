@@ -49,19 +49,18 @@ main(async () => {
   }
 
   const visits = VISITS.filter(([name]) => new RegExp(only).test(name));
-  for (const width of [402, 320]) {
-    await Promise.all(
-      LANGUAGES.map(async language => {
-        const pictures = await photograph(browser, visits, { language, width, whole });
-        for (const [index, some] of chunk([...pictures], width === 320 ? 5 : 4).entries()) {
-          const file = `.cache/screenshots/${language}-${width}-${index + 1}.png`;
-          await writeSheet(
-            file,
-            some.map(([, picture]) => picture),
-          );
-          console.log(`${file}: ${some.map(([name]) => name).join(', ')}`);
-        }
-      }),
-    );
-  }
+  const shoots = LANGUAGES.flatMap(language => [402, 320].map(width => ({ language, width })));
+  await Promise.all(
+    shoots.map(async ({ language, width }) => {
+      const pictures = await photograph(browser, visits, { language, width, whole });
+      for (const [index, some] of chunk([...pictures], width === 320 ? 5 : 4).entries()) {
+        const file = `.cache/screenshots/${language}-${width}-${index + 1}.png`;
+        await writeSheet(
+          file,
+          some.map(([, picture]) => picture),
+        );
+        console.log(`${file}: ${some.map(([name]) => name).join(', ')}`);
+      }
+    }),
+  );
 });

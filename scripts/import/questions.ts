@@ -73,11 +73,14 @@ const keyOf = ({ text }: Pick<QuestionContent, 'text'>): string => nameKey(text.
 function keepingEnglish(row: QuestionContent, current: QuestionContent): QuestionContent {
   const english = new Map(
     [current.text, current.explanation, current.source, ...current.options].map(({ zh, en }) => [
-      zh,
+      nameKey(zh),
       en,
     ]),
   );
-  const kept = ({ zh, en }: Bilingual): Bilingual => ({ zh, en: en || (english.get(zh) ?? '') });
+  const kept = ({ zh, en }: Bilingual): Bilingual => ({
+    zh,
+    en: en || (english.get(nameKey(zh)) ?? ''),
+  });
   const source = row.source.zh ? kept(row.source) : current.source;
   return {
     ...row,
