@@ -1,0 +1,12 @@
+export type ShopError =
+  | 'cartChanged'
+  | 'cartFull'
+  | 'lineFull'
+  | 'addressGone'
+  | 'unpaidOrders'
+  | 'returnWindowClosed'
+  | 'nothingToReturn'
+  | 'notDelivered'
+  | 'trackingInvalid'
+  | 'sizeRepeated'
+  | 'gearInFlight';
