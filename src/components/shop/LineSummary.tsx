@@ -21,7 +21,7 @@ export function LineSummary({ line }: { line: Line }): ReactNode {
         </Txt>
         <Inline spread wrap>
           <Txt kind="fact" ink="soft">
-            {dotted(line.size && t('shop.sized', { size: line.size }), `×${line.qty}`)}
+            {line.size ? t('shop.sized', { size: line.size, qty: line.qty }) : `×${line.qty}`}
           </Txt>
           <Txt kind="figure">{yuan(line.price)}</Txt>
         </Inline>

@@ -35,7 +35,7 @@ export const shop = {
   about: 'About this product',
   certification: 'Certification',
   size: 'Size',
-  sized: 'Size {{size}}',
+  sized: 'Size {{size}} ×{{qty}}',
   chooseSize: 'Choose a size',
   quantity: 'Quantity',
   fewer: 'One fewer',

@@ -35,7 +35,7 @@ export const shop = {
   about: '商品介绍',
   certification: '安全认证',
   size: '尺码',
-  sized: '尺码 {{size}}',
+  sized: '尺码 {{size}} ×{{qty}}',
   chooseSize: '选择尺码',
   quantity: '数量',
   fewer: '减少一件',

@@ -14,12 +14,12 @@ import { readIfAllowed, readPage, type Cursor, type Page, type Selection } from 
 
 const ORDERS = { from: 'gearOrders', schema: gearOrderSchema };
 
-/** Those to ship, and then those on their way. */
+/** Those to ship have taken fewer steps, so they come before those on their way. */
 export const ORDERS_TO_DELIVER: Selection<GearOrder> = {
   ...ORDERS,
   where: [['status', 'in', ['paid', 'shipped']]],
   orderBy: [
-    ['status', 'asc'],
+    ['version', 'asc'],
     ['enteredAt', 'asc'],
   ],
 };
