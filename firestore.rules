@@ -299,6 +299,42 @@ service cloud.firestore {
       allow read: if isAmong(resource.data.partyIds) || hasRole('staff');
     }
 
+    // Shop
+
+    match /products/{id} {
+      allow get;
+      allow list: if isPaged();
+    }
+
+    match /addresses/{id} {
+      function hasValidContent() {
+        return isText(incoming().recipient, 1, 30)
+          && incoming().phone.matches('[+]861[3-9][0-9]{9}')
+          && incoming().city.matches('[0-9]{6}')
+          && isText(incoming().street, 5, 120);
+      }
+
+      // Saving looks first at whether the address exists.
+      allow get: if resource == null && isRider();
+      allow read: if isSelf(resource.data.userId);
+      allow create: if isSelf(incoming().userId)
+        && hasExactly(['userId', 'recipient', 'phone', 'city', 'street', 'createdAt'])
+        && incoming().createdAt == request.time
+        && hasValidContent();
+      allow update: if isSelf(resource.data.userId)
+        && changesOnly(['recipient', 'phone', 'city', 'street'])
+        && hasValidContent();
+      allow delete: if deletesOwn();
+    }
+
+    match /gearOrders/{id} {
+      allow read: if isSelf(resource.data.userId) || hasRole('staff');
+    }
+
+    match /gearClaims/{id} {
+      allow read: if isSelf(resource.data.userId) || hasRole('staff');
+    }
+
     // Payments
 
     match /payoutAccounts/{uid} {

@@ -10,6 +10,7 @@ import { seedRides } from './rides/seedRides';
 import type { Seeding } from './seeding';
 import { seedArticles } from './articles/seedArticles';
 import { seedLicence } from './licence/seedLicence';
+import { seedShop } from './shop/seedShop';
 
 const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [
   seedAccounts,
@@ -19,6 +20,7 @@ const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [
   seedLicence,
   seedRides,
   seedMarket,
+  seedShop,
 ];
 
 export async function seedDemo(

@@ -6,6 +6,7 @@ import type { MediaError } from '../media/errors';
 import type { StaffError } from '../staff/errors';
 import type { RidesError } from '../rides/errors';
 import type { PaymentsError } from '../payments/errors';
+import type { ShopError } from '../shop/errors';
 
 type CoreError =
   | 'offline'
@@ -27,6 +28,7 @@ export type ErrorCode =
   | MarketError
   | PaymentsError
   | RidesError
+  | ShopError
   | StaffError;
 
 export type ErrorValues = Record<string, string | number>;

@@ -8,11 +8,13 @@ import { staffNotices } from '../staff/notices';
 import { marketNotices } from '../market/notices';
 import { paymentNotices } from '../payments/notices';
 import type { NoticeTemplate } from './template';
+import { shopNotices } from '../shop/notices';
 
 const templates = {
   ...accountNotices,
   ...staffNotices,
   ...marketNotices,
+  ...shopNotices,
   ...paymentNotices,
   ...chatNotices,
 };

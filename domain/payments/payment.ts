@@ -4,7 +4,7 @@ import { idSchema } from '../core/documents';
 import { HOUR } from '../core/time';
 
 /** The kinds of order that can be paid for. Each has a `Payable` on the server. */
-const PAYABLE_KINDS = ['escrow'] as const;
+const PAYABLE_KINDS = ['escrow', 'gear'] as const;
 
 export const orderNameSchema = z.object({ kind: z.enum(PAYABLE_KINDS), orderId: idSchema });
 export type OrderName = z.infer<typeof orderNameSchema>;

@@ -43,6 +43,12 @@ export function cityName(language: Language, code: string): string {
   return byCode.get(code)?.[language] ?? '';
 }
 
+/** As a parcel needs it. A municipality is its own province, and is named once. */
+export function cityWithProvince(language: Language, code: string): string {
+  const city = byCode.get(code);
+  return city ? [...new Set([city.province[language], city[language]])].join(' ') : '';
+}
+
 const compact = (text: string): string => wordsOf(text).join('');
 
 /** Cities by name, pinyin or initials, then the other cities of a province of that name. */

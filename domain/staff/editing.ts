@@ -12,6 +12,7 @@ export const ENTRY_KINDS = [
   'tip',
   'lesson',
   'route',
+  'product',
 ] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 

@@ -10,6 +10,7 @@ import { articlesArea } from './articles/area';
 import { licenceArea } from './licence/area';
 import { ridesArea } from './rides/area';
 import { paymentsArea } from './payments/area';
+import { shopArea } from './shop/area';
 
 /** In the order of their erasure steps: payments and those that follow clear up after the others. */
 export const AREAS: readonly Area[] = [
@@ -18,6 +19,7 @@ export const AREAS: readonly Area[] = [
   licenceArea,
   ridesArea,
   marketArea,
+  shopArea,
   paymentsArea,
   chatArea,
   staffArea,

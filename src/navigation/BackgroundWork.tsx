@@ -12,6 +12,7 @@ import { forgetUnusedFiles } from '../stores/uploads';
 import type { Routes } from '../types/routes';
 import { ROUTES } from './routes';
 import { useExamDeadline, useExamDelivery } from '../hooks/licence/useExamWork';
+import { adoptGuestCart } from '../stores/cart';
 
 function useSignInOnExpiry(): void {
   const container = use(NavigationContainerRefContext);
@@ -34,6 +35,7 @@ function RiderWork({ uid }: { uid: string }): null {
   useMailLanguage();
   useExamDelivery(uid);
   useOutbox();
+  useEffect(() => adoptGuestCart(uid), [uid]);
   return null;
 }
 

@@ -95,9 +95,9 @@ export function marketMakers({ server, call, newRider, newModel, newPhoto }) {
     },
 
     /** What the provider took for an order, gave back, and paid out. */
-    async moneyOf(orderId) {
+    async moneyOf(orderId, kind = 'escrow') {
       const rows = async name => {
-        const prefix = `escrow_${orderId}.`;
+        const prefix = `${kind}_${orderId}.`;
         return (
           await server.db
             .collection(name)

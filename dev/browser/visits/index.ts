@@ -15,6 +15,7 @@ import { queueVisits } from './queue';
 import type { Visit, Visits } from './visit';
 import { articlesVisits } from './articles';
 import { licenceVisits } from './licence';
+import { shopVisits } from './shop';
 
 const visits: Visits<Routes> = {
   ...catalogueVisits,
@@ -24,6 +25,7 @@ const visits: Visits<Routes> = {
   ...licenceVisits,
   ...ridesVisits,
   ...marketVisits,
+  ...shopVisits,
   ...chatVisits,
   ...paymentsVisits,
   ...queueVisits,

@@ -74,7 +74,7 @@ function materials(paint: Paint): string {
 }
 
 /** A 5:4 studio picture of something that stands on the origin, within 800 wide and 520 high. */
-function inStudio(subject: string, paint: Paint): string {
+export function inStudio(subject: string, paint: Paint): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="2048" height="1638" viewBox="-530 -650 1060 848">
     <defs>${materials(paint)}<g id="subject">${subject}</g></defs>
     <rect x="-532" y="-652" width="1064" height="852" fill="#14161d"/>

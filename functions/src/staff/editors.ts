@@ -4,6 +4,7 @@ import { brandEditor, modelEditor } from '../catalogue/editors';
 import { lessonEditor, questionEditor, tipEditor } from '../licence/editors';
 import { routeEditor } from '../rides/editor';
 import type { Editor } from './editor';
+import { productEditor } from '../shop/editor';
 
 export const EDITORS: Record<EntryKind, Editor> = {
   brand: brandEditor,
@@ -13,4 +14,5 @@ export const EDITORS: Record<EntryKind, Editor> = {
   tip: tipEditor,
   lesson: lessonEditor,
   route: routeEditor,
+  product: productEditor,
 };

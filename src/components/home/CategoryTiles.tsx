@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Route from 'lucide-react-native/icons/route';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Tag from 'lucide-react-native/icons/tag';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
@@ -16,6 +17,7 @@ const CATEGORIES: { route: PlainRoute; icon: LucideIcon; label: ParseKeys }[] = 
   { route: 'NewBikes', icon: Motorbike, label: 'catalogue.newBikes' },
   { route: 'Electric', icon: Zap, label: 'catalogue.electric' },
   { route: 'Market', icon: Tag, label: 'market.tile' },
+  { route: 'Shop', icon: ShoppingBag, label: 'shop.tile' },
   { route: 'Licence', icon: GraduationCap, label: 'licence.title' },
   { route: 'Rides', icon: Route, label: 'rides.title' },
 ];

@@ -4,6 +4,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Tag from 'lucide-react-native/icons/tag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NOTICE_TEMPLATES, noticeText, type Notice } from '../../../domain/inbox/notice';
@@ -16,6 +17,7 @@ import { Column, Tap, Txt } from '../ui';
 export const KIND_ICONS: Record<NoticeKind, LucideIcon> = {
   account: ShieldCheck,
   trades: Handshake,
+  gear: Package,
   watching: Tag,
   messages: MessageCircle,
 };

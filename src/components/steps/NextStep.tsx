@@ -25,17 +25,18 @@ function TimeLeft({ dueAt }: { dueAt: number }): ReactNode {
 export function NextStep<Doc extends Tracked>({
   view,
   doc,
-}: ViewProps<Doc, ProgressView<Doc>>): ReactNode {
+  until = doc.dueAt,
+}: ViewProps<Doc, ProgressView<Doc>> & { until?: number | null }): ReactNode {
   const { t } = useLocale();
   const side = useSide(view.table, doc);
   return (
     <Card gap="sm" role="status">
       <Inline spread wrap>
         <StatusPill view={view} doc={doc} />
-        {doc.dueAt !== null && <TimeLeft dueAt={doc.dueAt} />}
+        {until !== null && <TimeLeft dueAt={until} />}
       </Inline>
       <Txt kind="prose">
-        {t(view.next(doc, side), { when: doc.dueAt === null ? '' : showTime(doc.dueAt, 'moment') })}
+        {t(view.next(doc, side), { when: until === null ? '' : showTime(until, 'moment') })}
       </Txt>
     </Card>
   );

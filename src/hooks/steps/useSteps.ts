@@ -43,6 +43,12 @@ export function useStep({ contract, refresh }: StepCall): Action<StepRequest> {
   });
 }
 
+/** For a form in a step's sheet: the refresh that follows closes the sheet, and its error line with it. */
+export function toastIfMovedOn(error: unknown): never {
+  if (isRefusal(error, 'movedOn')) showToast(errorText(error), 'bad');
+  throw error;
+}
+
 export function useGroundsForm(
   { contract, refresh }: StepCall,
   request: StepRequest,
@@ -52,12 +58,7 @@ export function useGroundsForm(
     schema: groundsSchema,
     initial: { reason: '', photoUrls: [] },
     draft: { part: `${request.id}/${request.action}` },
-    send: grounds =>
-      sendStep(contract, { ...request, ...grounds }).catch((error: unknown) => {
-        // The refresh that follows closes the sheet, and its error line with it.
-        if (isRefusal(error, 'movedOn')) showToast(errorText(error), 'bad');
-        throw error;
-      }),
+    send: grounds => sendStep(contract, { ...request, ...grounds }).catch(toastIfMovedOn),
     refresh: [...refresh, ['queue']],
     onDone,
   });

@@ -8,6 +8,7 @@ export const inbox = {
   kinds: {
     account: 'Account and security',
     trades: 'Listings and escrow',
+    gear: 'Gear orders',
     watching: 'Price cuts and matches',
     messages: 'Chat messages',
   },

@@ -18,6 +18,8 @@ import { market, marketErrors } from './market';
 import { payments, paymentsErrors } from './payments';
 import { queue } from './queue';
 import { steps, stepsErrors } from './steps';
+import { orders } from './orders';
+import { shop, shopErrors } from './shop';
 
 export const en = {
   accounts,
@@ -36,6 +38,8 @@ export const en = {
   chat,
   escrow,
   market,
+  shop,
+  orders,
   payments,
   queue,
   steps,
@@ -47,6 +51,7 @@ export const en = {
     ...staffErrors,
     ...ridesErrors,
     ...marketErrors,
+    ...shopErrors,
     ...paymentsErrors,
     ...stepsErrors,
   } satisfies Record<ErrorCode, string>,

@@ -8,6 +8,7 @@ export const staff = {
     tip: 'Exam tips',
     lesson: 'Video lessons',
     route: 'Routes',
+    product: 'Products',
   },
   people: {
     title: 'People',

@@ -7,6 +7,7 @@ export const inbox = {
   kinds: {
     account: '账号与安全',
     trades: '车源与交易',
+    gear: '装备订单',
     watching: '降价与订阅',
     messages: '聊天消息',
   },

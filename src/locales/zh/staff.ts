@@ -8,6 +8,7 @@ export const staff = {
     tip: '考试技巧',
     lesson: '视频课',
     route: '路线',
+    product: '商品',
   },
   people: {
     title: '用户与权限',

@@ -11,6 +11,7 @@ import { marketRoutes } from './market';
 import { chatRoutes } from './chat';
 import { paymentsRoutes } from './payments';
 import { queueRoutes } from './queue';
+import { shopRoutes } from './shop';
 
 export const ROUTES: RouteTable<Routes> = {
   ...homeRoutes,
@@ -21,6 +22,7 @@ export const ROUTES: RouteTable<Routes> = {
   ...licenceRoutes,
   ...ridesRoutes,
   ...marketRoutes,
+  ...shopRoutes,
   ...chatRoutes,
   ...paymentsRoutes,
   ...queueRoutes,

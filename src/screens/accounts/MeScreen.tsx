@@ -10,6 +10,7 @@ import { IdentityCard } from '../../components/accounts/IdentityCard';
 import { MessagesRow } from '../../components/chat/MessagesRow';
 import { MarketRows } from '../../components/market/MarketRows';
 import { QueueRow } from '../../components/queue/QueueRow';
+import { ShopRows } from '../../components/shop/ShopRows';
 import { StaffRows } from '../../components/staff/StaffRows';
 import { Row, RowGroup, Screen } from '../../components/ui';
 import { useHasAccess } from '../../hooks/accounts/useSession';
@@ -60,6 +61,7 @@ export function MeScreen(): ReactNode {
           onPress={() => go.navigate('Drafts')}
         />
       </RowGroup>
+      <ShopRows />
       <MarketRows />
       <RowGroup title={t('accounts.groups.account')}>
         <Row

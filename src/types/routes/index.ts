@@ -9,6 +9,7 @@ import type { MarketRoutes } from './market';
 import type { ChatRoutes } from './chat';
 import type { PaymentsRoutes } from './payments';
 import type { QueueRoutes } from './queue';
+import type { ShopRoutes } from './shop';
 
 /** Every route and its params. A route with a link takes only strings, since a path holds no more. */
 export type Routes = HomeRoutes &
@@ -18,6 +19,7 @@ export type Routes = HomeRoutes &
   LicenceRoutes &
   RidesRoutes &
   MarketRoutes &
+  ShopRoutes &
   ChatRoutes &
   PaymentsRoutes &
   QueueRoutes &

@@ -7,6 +7,7 @@ import { ridesRows } from './rides';
 import { marketRows } from './market';
 import { chatRows } from './chat';
 import { paymentsRows } from './payments';
+import { shopRows } from './shop';
 
 export const ROWS = [
   // One list per area.
@@ -17,6 +18,7 @@ export const ROWS = [
   ...licenceRows,
   ...ridesRows,
   ...marketRows,
+  ...shopRows,
   ...chatRows,
   ...paymentsRows,
 ];

@@ -4,6 +4,7 @@ import { brand, model } from './catalogue';
 import type { EntryDescription } from './description';
 import { lesson, question, tip } from './licence';
 import { route } from './rides';
+import { product } from './shop';
 
 export const DESCRIPTIONS: Record<EntryKind, EntryDescription> = {
   brand,
@@ -13,4 +14,5 @@ export const DESCRIPTIONS: Record<EntryKind, EntryDescription> = {
   tip,
   lesson,
   route,
+  product,
 };
