@@ -17,7 +17,7 @@ export const QUOTE = {
   validUntil: inDays(7),
   remarks: '',
 };
-export const OFFER = {
+const OFFER = {
   name: 'Oil change',
   details: '',
   price: 200,

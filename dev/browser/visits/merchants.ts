@@ -1,21 +1,29 @@
+import type { Page } from '@playwright/test';
 import type { MerchantsRoutes } from '../../../src/types/routes/merchants';
 import { setLocation } from '../riding';
 import type { Visits } from './visit';
 
+async function denyLocation(page: Page): Promise<void> {
+  await setLocation(page, { access: 'denied' });
+  await page.reload();
+}
+
 export const merchantsVisits: Visits<MerchantsRoutes> = {
   Dealers: { path: '/dealers', readsMayGrow: true },
-  'Dealers.byCity': {
-    path: '/dealers',
+  'Dealers.byCity': { path: '/dealers', as: 'dealer1', steps: denyLocation },
+  'AskPrice.byCity': {
+    path: '/ask-price?modelId=cfmoto-450sr',
     as: 'dealer1',
-    async steps(page) {
-      await setLocation(page, { access: 'denied' });
-      await page.reload();
-    },
+    steps: denyLocation,
   },
   RepairShops: { path: '/repair', readsMayGrow: true },
-  'RepairShops.towing': {
+  'RepairShops.towingByCity': {
     path: '/repair',
-    steps: (page, words) => page.getByRole('checkbox', { name: words.merchants.towing }).click(),
+    as: 'dealer1',
+    async steps(page, words) {
+      await denyLocation(page);
+      await page.getByRole('checkbox', { name: words.merchants.towing }).click();
+    },
   },
   Schools: { path: '/schools', readsMayGrow: true },
   RentalFirms: { path: '/rental/firms', readsMayGrow: true },

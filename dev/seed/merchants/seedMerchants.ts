@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { DAY } from '../../../domain/core/time';
-import { applicationFormSchema, applyAsMerchant } from '../../../domain/merchants/application';
+import { type applicationFormSchema, applyAsMerchant } from '../../../domain/merchants/application';
 import { saveOffer } from '../../../domain/merchants/offer';
 import { approvedMerchant } from '../../../functions/src/merchants/applications';
 import { enrol, identityFor } from '../accounts/riders';

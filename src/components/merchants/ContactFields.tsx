@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { z } from 'zod';
-import { requestFormSchema } from '../../../domain/merchants/dealing';
+import type { z } from 'zod';
+import type { requestFormSchema } from '../../../domain/merchants/dealing';
 import { useLocale } from '../../hooks/useLocale';
 import { ADDRESS_INPUTS } from '../accounts/addressInputs';
 import { TextField } from '../ui';

@@ -4,8 +4,9 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { enquiryFormSchema, MAX_DEALERS } from '../../../domain/merchants/enquiry';
+import { type enquiryFormSchema, MAX_DEALERS } from '../../../domain/merchants/enquiry';
 import type { Merchant } from '../../../domain/merchants/merchant';
+import { cityName } from '../../../domain/places/cities';
 import { haversineKm, showDistance, type Point } from '../../../domain/places/geo';
 import { colors } from '../../constants/theme';
 import { useOwner } from '../../hooks/accounts/useSession';
@@ -37,7 +38,7 @@ function DealerChoice({
   brandId,
   onToggle,
 }: ChoiceProps & { id: string; dealer: Merchant | undefined }): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const checked = chosen.includes(id);
   const Box = checked ? SquareCheck : Square;
   return (
@@ -49,7 +50,11 @@ function DealerChoice({
           dealer &&
           (brandId && !dealer.brandIds.includes(brandId)
             ? t('enquiries.otherBrands')
-            : dotted(me && showDistance(haversineKm(me, dealer)), dealer.address))
+            : dotted(
+                me && showDistance(haversineKm(me, dealer)),
+                cityName(language, dealer.city),
+                dealer.address,
+              ))
         }
       />
     </Tap>

@@ -1,11 +1,11 @@
 import { xor } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { CLOCK_TIMES, WEEKDAYS } from '../../../domain/merchants/hours';
 import {
   MAX_MERCHANT_PHOTOS,
-  merchantPageSchema,
+  type merchantPageSchema,
   type MerchantKind,
 } from '../../../domain/merchants/merchant';
 import { useBrandOptions } from '../../hooks/merchants/useDirectory';

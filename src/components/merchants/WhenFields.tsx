@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { startOfDay } from '../../../domain/core/time';
-import { bookingFormSchema } from '../../../domain/merchants/booking';
+import type { bookingFormSchema } from '../../../domain/merchants/booking';
 import type { Merchant } from '../../../domain/merchants/merchant';
 import { daysOf, slotsOn, startWindow, type Period } from '../../../domain/merchants/schedule';
 import type { FormOf } from '../../hooks/forms/useSubmitForm';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { addDays, dayOf } from '../../../domain/core/time';
 import { applicationFormSchema, type Application } from '../../../domain/merchants/application';
 import { showBusinessPhone } from '../../../domain/merchants/businessPhone';
@@ -8,11 +8,11 @@ import { WEEKDAYS } from '../../../domain/merchants/hours';
 import { merchantPageSchema, type Merchant } from '../../../domain/merchants/merchant';
 import {
   OFFER_RULES,
-  offerFormSchema,
+  type offerFormSchema,
   type Offer,
   type OfferKind,
 } from '../../../domain/merchants/offer';
-import { datedQuoteSchema, quoteSchema } from '../../../domain/merchants/quote';
+import { datedQuoteSchema, type quoteSchema } from '../../../domain/merchants/quote';
 import {
   applicationFeed,
   dropOffer,

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useStore } from 'zustand';
 import { showMobile } from '../../../domain/input/phone';
 import {
@@ -8,7 +8,7 @@ import {
   slotFormSchema,
   towFormSchema,
 } from '../../../domain/merchants/booking';
-import { requestFormSchema, type Contact } from '../../../domain/merchants/dealing';
+import type { requestFormSchema, Contact } from '../../../domain/merchants/dealing';
 import { enquiryFormSchema } from '../../../domain/merchants/enquiry';
 import type { Merchant } from '../../../domain/merchants/merchant';
 import type { Offer } from '../../../domain/merchants/offer';

@@ -4,7 +4,7 @@ import { daysOf, rentalPeriod } from '../../../domain/merchants/schedule';
 import { CityChip, PeriodChips } from '../../components/merchants/Chips';
 import { OfferRow } from '../../components/merchants/OfferRow';
 import { MERCHANT_ICONS } from '../../components/merchants/views';
-import { IconButton, PagedList, Rail, Screen } from '../../components/ui';
+import { IconButton, Inline, PagedList, Screen } from '../../components/ui';
 import { chooseCity, useCity } from '../../hooks/accounts/usePreferences';
 import { useFreeVehicles, useOpenOffer } from '../../hooks/merchants/useDirectory';
 import { useGo } from '../../hooks/useGo';
@@ -27,10 +27,10 @@ export function RentalScreen(): ReactNode {
       subtitle={t('merchants.freeFor', { count: daysOf(period).length })}
       actions={<IconButton icon={MapPinned} {...firms} />}
       toolbar={
-        <Rail>
+        <Inline wrap>
           <CityChip city={city} onChange={chooseCity} />
           <PeriodChips period={period} onChange={setPeriod} />
-        </Rail>
+        </Inline>
       }
     >
       <PagedList

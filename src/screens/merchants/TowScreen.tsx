@@ -21,7 +21,7 @@ function TowForm({ shop }: { shop: Merchant }): ReactNode {
     <Screen
       title={t('bookings.tow.title')}
       subtitle={shop.name}
-      footer={<SubmitButton form={form} look="tinted" label={t('bookings.send')} />}
+      footer={<SubmitButton form={form} label={t('bookings.send')} />}
     >
       <Card>
         <CallButton look="primary" phone={shop.phone} />

@@ -4,7 +4,7 @@ import { yuan } from '../../../domain/core/figures';
 import { MINUTE } from '../../../domain/core/time';
 import type { Enquiry } from '../../../domain/merchants/enquiry';
 import {
-  QUOTE_ITEMS,
+  type QUOTE_ITEMS,
   quoteSchema,
   quoteTotal,
   validityWindow,
