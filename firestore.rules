@@ -335,6 +335,39 @@ service cloud.firestore {
       allow read: if isSelf(resource.data.userId) || hasRole('staff');
     }
 
+    // Merchants
+
+    match /merchants/{id} {
+      allow get: if resource.data.verified == true;
+      allow list: if isPaged() && resource.data.verified == true;
+    }
+
+    match /offers/{id} {
+      allow get: if resource.data.listed == true;
+      allow list: if isPaged() && resource.data.listed == true;
+    }
+
+    match /merchantApplications/{uid} {
+      allow get: if isSelf(uid);
+      allow read: if hasRole('staff');
+    }
+
+    function seesDealing() {
+      return isSelf(resource.data.userId) || isSelf(resource.data.merchantUserId) || hasRole('staff');
+    }
+
+    match /enquiries/{id} {
+      allow read: if seesDealing();
+    }
+
+    match /bookings/{id} {
+      allow read: if seesDealing();
+    }
+
+    match /riderContacts/{id} {
+      allow get: if isSelf(resource.data.merchantUserId) && hasRole('merchant');
+    }
+
     // Payments
 
     match /payoutAccounts/{uid} {

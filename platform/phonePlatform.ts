@@ -12,6 +12,7 @@ import { phonePasskeys } from './passkeys';
 import type { AppSettings } from './settings';
 import { SealedWebView } from './SealedWebView';
 import { shareFile } from './shareFile';
+import { outsideApps } from './outsideApps';
 
 export function phonePlatform(
   { linkOrigin, mediaAddress }: AppSettings,
@@ -30,6 +31,7 @@ export function phonePlatform(
     MapView,
     location: phoneLocator(services.receiveFixes),
     shareFile,
+    ...outsideApps,
     async share({ title, url }) {
       await Share.open({ title, message: title, url, failOnCancel: false });
     },

@@ -11,6 +11,7 @@ import type { Seeding } from './seeding';
 import { seedArticles } from './articles/seedArticles';
 import { seedLicence } from './licence/seedLicence';
 import { seedShop } from './shop/seedShop';
+import { seedMerchants } from './merchants/seedMerchants';
 
 const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [
   seedAccounts,
@@ -21,6 +22,7 @@ const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [
   seedRides,
   seedMarket,
   seedShop,
+  seedMerchants,
 ];
 
 export async function seedDemo(

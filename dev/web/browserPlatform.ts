@@ -42,6 +42,9 @@ export function browserPlatform(): Platform {
     MapView,
     location: replayedLocator(recorder.receive),
     shareFile: download,
+    dial: phone => Promise.resolve(showToast(`A phone would now dial ${phone}`)),
+    openInMaps: (_, name) =>
+      Promise.resolve(showToast(`A phone would now show ${name} in its maps app`)),
     PaymentSheet: sandboxSheet(ports),
     share: ({ url }) => Promise.resolve(showToast(`A phone would now share ${url}`)),
     openSettings: () => Promise.resolve(showToast('A phone would now open its settings')),

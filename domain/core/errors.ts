@@ -7,6 +7,7 @@ import type { StaffError } from '../staff/errors';
 import type { RidesError } from '../rides/errors';
 import type { PaymentsError } from '../payments/errors';
 import type { ShopError } from '../shop/errors';
+import type { MerchantsError } from '../merchants/errors';
 
 type CoreError =
   | 'offline'
@@ -26,6 +27,7 @@ export type ErrorCode =
   | CatalogueError
   | MediaError
   | MarketError
+  | MerchantsError
   | PaymentsError
   | RidesError
   | ShopError

@@ -9,12 +9,14 @@ import { marketNotices } from '../market/notices';
 import { paymentNotices } from '../payments/notices';
 import type { NoticeTemplate } from './template';
 import { shopNotices } from '../shop/notices';
+import { merchantNotices } from '../merchants/notices';
 
 const templates = {
   ...accountNotices,
   ...staffNotices,
   ...marketNotices,
   ...shopNotices,
+  ...merchantNotices,
   ...paymentNotices,
   ...chatNotices,
 };

@@ -1,5 +1,12 @@
 /** The groups of notifications that a rider can switch off. */
-export const NOTICE_KINDS = ['account', 'trades', 'gear', 'watching', 'messages'] as const;
+export const NOTICE_KINDS = [
+  'account',
+  'trades',
+  'gear',
+  'bookings',
+  'watching',
+  'messages',
+] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 type Wording = [title: string, body: string];

@@ -11,6 +11,7 @@ import { licenceArea } from './licence/area';
 import { ridesArea } from './rides/area';
 import { paymentsArea } from './payments/area';
 import { shopArea } from './shop/area';
+import { merchantsArea } from './merchants/area';
 
 /** In the order of their erasure steps: payments and those that follow clear up after the others. */
 export const AREAS: readonly Area[] = [
@@ -20,6 +21,7 @@ export const AREAS: readonly Area[] = [
   ridesArea,
   marketArea,
   shopArea,
+  merchantsArea,
   paymentsArea,
   chatArea,
   staffArea,

@@ -8,6 +8,7 @@ import type { PasskeyCredential, PasskeyOptions } from '../../domain/accounts/pa
 import type { DeviceFiles, MediaStore } from './media';
 import type { FixReceiver, Locator, MapViewProps } from './places';
 import type { PaymentSheetProps } from './payments';
+import type { Point } from '../../domain/places/geo';
 
 export interface FirebaseClients {
   auth: Auth;
@@ -81,6 +82,9 @@ export interface Platform {
   WebView: ComponentType<WebViewProps>;
   MapView: ComponentType<MapViewProps>;
   location: Locator;
+  /** Both hand over to another app, and reject if the phone has none for it. */
+  dial: (phone: string) => Promise<void>;
+  openInMaps: (place: Point, name: string) => Promise<void>;
   shareFile: (file: { name: string; type: string; text: string }) => Promise<void>;
   /** Without one, online payment is closed. */
   PaymentSheet?: ComponentType<PaymentSheetProps>;

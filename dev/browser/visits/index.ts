@@ -16,6 +16,7 @@ import type { Visit, Visits } from './visit';
 import { articlesVisits } from './articles';
 import { licenceVisits } from './licence';
 import { shopVisits } from './shop';
+import { merchantsVisits } from './merchants';
 
 const visits: Visits<Routes> = {
   ...catalogueVisits,
@@ -26,6 +27,7 @@ const visits: Visits<Routes> = {
   ...ridesVisits,
   ...marketVisits,
   ...shopVisits,
+  ...merchantsVisits,
   ...chatVisits,
   ...paymentsVisits,
   ...queueVisits,

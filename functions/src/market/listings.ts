@@ -1,7 +1,5 @@
 import { difference, isEqual } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { brandSchema, modelSchema } from '../../../domain/catalogue/model';
-import { modelTitle } from '../../../domain/catalogue/published';
 import { Refusal } from '../../../domain/core/errors';
 import { yuan } from '../../../domain/core/figures';
 import { openSteps } from '../../../domain/core/stateTable';
@@ -21,6 +19,7 @@ import {
   type ListingContent,
   type ModelFacts,
 } from '../../../domain/market/selling';
+import { readNamedModel } from '../catalogue/namedModel';
 import { accept, handle } from '../core/calls';
 import type { Server } from '../core/server';
 import {
@@ -31,7 +30,7 @@ import {
   type Process,
   type Within,
 } from '../core/steps';
-import { createOnce, parseDoc, parseIfPresent } from '../core/store';
+import { createOnce, parseIfPresent } from '../core/store';
 import { claimUploads } from '../media/uploads';
 import { payoutAccountRef } from '../payments/payoutAccounts';
 
@@ -68,17 +67,9 @@ export const listingProcess: Process<Listing> = {
   }),
 };
 
-async function factsOf({ db }: Server, modelId: string): Promise<ModelFacts> {
-  const model = parseDoc(await db.doc(`models/${modelId}`).get(), modelSchema);
-  const named = {
-    ...model,
-    brand: parseDoc(await db.doc(`brands/${model.brandId}`).get(), brandSchema),
-  };
-  return {
-    brandId: model.brandId,
-    powertrain: model.powertrain,
-    title: { zh: modelTitle('zh', named), en: modelTitle('en', named) },
-  };
+async function factsOf(server: Server, modelId: string): Promise<ModelFacts> {
+  const { brandId, powertrain, title } = await readNamedModel(server, modelId);
+  return { brandId, powertrain, title };
 }
 
 function checkSeller(listing: Listing, uid: string): void {

@@ -6,6 +6,7 @@ import { useCompareList } from '../../hooks/catalogue/useCompare';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 import { Button, Inline } from '../ui';
+import { Shortcut } from '../ui/Shortcut';
 
 export function ModelActions({ modelId }: { modelId: string }): ReactNode {
   const { t } = useLocale();
@@ -14,27 +15,24 @@ export function ModelActions({ modelId }: { modelId: string }): ReactNode {
   return (
     <Inline>
       {modelIds.includes(modelId) ? (
-        <Button
-          grow
-          look="tinted"
+        <Shortcut
+          active
           icon={Check}
           label={t('catalogue.compare.open', { count: modelIds.length })}
           onPress={() => go.navigate('Compare')}
         />
       ) : (
-        <Button
-          grow
-          look="outline"
-          icon={Plus}
-          label={t('catalogue.compare.title')}
-          onPress={() => add(modelId)}
-        />
+        <Shortcut icon={Plus} label={t('catalogue.compare.title')} onPress={() => add(modelId)} />
       )}
-      <Button
-        grow
+      <Shortcut
         icon={Calculator}
         label={t('catalogue.calculator.title')}
         onPress={() => go.navigate('Calculator', { modelId })}
+      />
+      <Button
+        grow
+        label={t('enquiries.ask')}
+        onPress={() => go.navigate('AskPrice', { modelId })}
       />
     </Inline>
   );

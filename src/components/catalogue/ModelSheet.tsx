@@ -22,11 +22,13 @@ import {
 } from '../ui';
 
 export interface ModelSheetProps {
+  /** Offers only these brands' models. */
+  brandIds?: readonly string[];
   onChange: (modelId: string) => void;
   onClose: () => void;
 }
 
-function ModelChoices({ onChange, onClose }: ModelSheetProps): ReactNode {
+function ModelChoices({ brandIds, onChange, onClose }: ModelSheetProps): ReactNode {
   const { t, language } = useLocale();
   const [query, setQuery] = useState('');
   const popular = useRanking('month').data ?? [];
@@ -50,8 +52,9 @@ function ModelChoices({ onChange, onClose }: ModelSheetProps): ReactNode {
       <SearchBox label={t('catalogue.searchModels')} value={query} onChange={setQuery} />
       <Loaded source={catalogue} skeleton={[64, 64, 64]}>
         {loaded => {
-          const suggested = popular.length > 0 ? popular : loaded.models;
-          const models = query.trim() === '' ? suggested : searchCatalogue(loaded, query).models;
+          const suggested = popular.length > 0 && !brandIds ? popular : loaded.models;
+          const found = query.trim() === '' ? suggested : searchCatalogue(loaded, query).models;
+          const models = brandIds ? found.filter(model => brandIds.includes(model.brandId)) : found;
           if (models.length === 0)
             return (
               <EmptyState
@@ -80,14 +83,21 @@ export function ModelSheet(props: ModelSheetProps): ReactNode {
   );
 }
 
-export function ModelField<Typed extends FieldValues, Values>(
-  field: FieldProps<Typed, Values>,
-): ReactNode {
+export function ModelField<Typed extends FieldValues, Values>({
+  brandIds,
+  ...field
+}: FieldProps<Typed, Values> & Pick<ModelSheetProps, 'brandIds'>): ReactNode {
   const { t, language } = useLocale();
   const catalogue = useCatalogue().data;
   const show = (modelId: string): string => {
     const model = catalogue?.modelById.get(modelId);
     return model ? modelTitle(language, model) : t('common.choose');
   };
-  return <PickerField {...field} show={show} sheet={choice => <ModelSheet {...choice} />} />;
+  return (
+    <PickerField
+      {...field}
+      show={show}
+      sheet={choice => <ModelSheet brandIds={brandIds} {...choice} />}
+    />
+  );
 }

@@ -12,6 +12,7 @@ import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 import type { PlainRoute } from '../../types/routes';
 import { TileGrid } from '../ui';
+import { MERCHANT_ICONS } from '../merchants/views';
 
 const CATEGORIES: { route: PlainRoute; icon: LucideIcon; label: ParseKeys }[] = [
   { route: 'NewBikes', icon: Motorbike, label: 'catalogue.newBikes' },
@@ -19,6 +20,8 @@ const CATEGORIES: { route: PlainRoute; icon: LucideIcon; label: ParseKeys }[] = 
   { route: 'Market', icon: Tag, label: 'market.tile' },
   { route: 'Shop', icon: ShoppingBag, label: 'shop.tile' },
   { route: 'Licence', icon: GraduationCap, label: 'licence.title' },
+  { route: 'Rental', icon: MERCHANT_ICONS.rental, label: 'merchants.tiles.rental' },
+  { route: 'RepairShops', icon: MERCHANT_ICONS.repair, label: 'merchants.tiles.repair' },
   { route: 'Rides', icon: Route, label: 'rides.title' },
 ];
 

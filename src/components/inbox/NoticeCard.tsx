@@ -1,5 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Tag from 'lucide-react-native/icons/tag';
@@ -18,6 +19,7 @@ export const KIND_ICONS: Record<NoticeKind, LucideIcon> = {
   account: ShieldCheck,
   trades: Handshake,
   gear: Package,
+  bookings: CalendarCheck,
   watching: Tag,
   messages: MessageCircle,
 };

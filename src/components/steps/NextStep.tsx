@@ -33,7 +33,7 @@ export function NextStep<Doc extends Tracked>({
     <Card gap="sm" role="status">
       <Inline spread wrap>
         <StatusPill view={view} doc={doc} />
-        {until !== null && <TimeLeft dueAt={until} />}
+        {until !== null && view.countsDown?.(doc) !== false && <TimeLeft dueAt={until} />}
       </Inline>
       <Txt kind="prose">
         {t(view.next(doc, side), { when: until === null ? '' : showTime(until, 'moment') })}

@@ -24,6 +24,8 @@ export interface StepsView<Doc extends Tracked> extends StepCall {
 export interface ProgressView<Doc extends Tracked> extends StepsView<Doc> {
   event: (action: ActionOf<Doc>) => ParseKeys;
   side: (side: ActorOf<Doc>) => ParseKeys;
+  /** Whether the time to the deadline is shown. It is, unless this says no. */
+  countsDown?: (doc: Doc) => boolean;
   /** What happens next for this side. `{{when}}` in it is the deadline. */
   next: (doc: Doc, side: ActorOf<Doc> | null) => ParseKeys;
 }

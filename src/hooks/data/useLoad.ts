@@ -40,10 +40,16 @@ export function isWithdrawn(error: unknown): boolean {
 
 /** Loads plain JSON, and keeps it on the phone for next time. */
 export function useLoad<Data>(
-  options: LoadOptions & { load: () => Promise<Data>; worksOffline?: boolean },
+  options: LoadOptions & {
+    load: () => Promise<Data>;
+    worksOffline?: boolean;
+    /** Never stored on the phone, and forgotten when its screen closes. */
+    unkept?: boolean;
+  },
 ): Loadable<Data> {
   const { data, error, refetch } = useQuery({
     ...queryTiming(options),
+    ...(options.unkept && { persister: undefined, gcTime: 0 }),
     queryKey: useQueryKey(options),
     queryFn: () => {
       if (!options.worksOffline) checkOnline();

@@ -9,6 +9,7 @@ export const inbox = {
     account: 'Account and security',
     trades: 'Listings and escrow',
     gear: 'Gear orders',
+    bookings: 'Enquiries and bookings',
     watching: 'Price cuts and matches',
     messages: 'Chat messages',
   },

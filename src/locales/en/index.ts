@@ -20,6 +20,10 @@ import { queue } from './queue';
 import { steps, stepsErrors } from './steps';
 import { orders } from './orders';
 import { shop, shopErrors } from './shop';
+import { bookings } from './bookings';
+import { business } from './business';
+import { enquiries } from './enquiries';
+import { merchants, merchantsErrors } from './merchants';
 
 export const en = {
   accounts,
@@ -40,6 +44,10 @@ export const en = {
   market,
   shop,
   orders,
+  merchants,
+  enquiries,
+  bookings,
+  business,
   payments,
   queue,
   steps,
@@ -52,6 +60,7 @@ export const en = {
     ...ridesErrors,
     ...marketErrors,
     ...shopErrors,
+    ...merchantsErrors,
     ...paymentsErrors,
     ...stepsErrors,
   } satisfies Record<ErrorCode, string>,

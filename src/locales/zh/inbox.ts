@@ -8,6 +8,7 @@ export const inbox = {
     account: '账号与安全',
     trades: '车源与交易',
     gear: '装备订单',
+    bookings: '询价与预约',
     watching: '降价与订阅',
     messages: '聊天消息',
   },

@@ -12,6 +12,7 @@ import { chatRoutes } from './chat';
 import { paymentsRoutes } from './payments';
 import { queueRoutes } from './queue';
 import { shopRoutes } from './shop';
+import { merchantsRoutes } from './merchants';
 
 export const ROUTES: RouteTable<Routes> = {
   ...homeRoutes,
@@ -23,6 +24,7 @@ export const ROUTES: RouteTable<Routes> = {
   ...ridesRoutes,
   ...marketRoutes,
   ...shopRoutes,
+  ...merchantsRoutes,
   ...chatRoutes,
   ...paymentsRoutes,
   ...queueRoutes,

@@ -18,6 +18,7 @@ import { useDraftList } from '../../hooks/forms/useDraftList';
 import { useUnread } from '../../hooks/inbox/useInbox';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
+import { BusinessRows, DealingRows } from '../../components/merchants/MeRows';
 
 export function MeScreen(): ReactNode {
   const { t } = useLocale();
@@ -36,6 +37,7 @@ export function MeScreen(): ReactNode {
         />
         <MessagesRow />
       </RowGroup>
+      {useHasAccess('merchant') && <BusinessRows />}
       {useHasAccess('staff') && (
         <RowGroup title={t('queue.group')}>
           <QueueRow />
@@ -63,6 +65,7 @@ export function MeScreen(): ReactNode {
       </RowGroup>
       <ShopRows />
       <MarketRows />
+      <DealingRows />
       <RowGroup title={t('accounts.groups.account')}>
         <Row
           icon={ShieldCheck}

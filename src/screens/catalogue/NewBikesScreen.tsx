@@ -14,6 +14,7 @@ import { useDerived } from '../../hooks/data/useLoad';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 import { dotted } from '../../utils/text';
+import { MERCHANT_ICONS } from '../../components/merchants/views';
 
 export function NewBikesScreen(): ReactNode {
   const { t, language } = useLocale();
@@ -45,6 +46,11 @@ export function NewBikesScreen(): ReactNode {
       icon: Calculator,
       label: t('catalogue.calculator.title'),
       onPress: () => go.navigate('Calculator'),
+    },
+    {
+      icon: MERCHANT_ICONS.dealer,
+      label: t('merchants.tiles.dealer'),
+      onPress: () => go.navigate('Dealers'),
     },
   ];
 

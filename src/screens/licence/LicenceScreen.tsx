@@ -11,6 +11,7 @@ import { EmptyState, Loaded, Note, Screen, TileGrid } from '../../components/ui'
 import { useBank, useStudy } from '../../hooks/licence/useLicence';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
+import { MERCHANT_ICONS } from '../../components/merchants/views';
 
 export function LicenceScreen(): ReactNode {
   const { t } = useLocale();
@@ -42,6 +43,11 @@ export function LicenceScreen(): ReactNode {
             icon: CirclePlay,
             label: t('licence.lessons.tile'),
             onPress: () => go.navigate('Lessons'),
+          },
+          {
+            icon: MERCHANT_ICONS.school,
+            label: t('merchants.tiles.school'),
+            onPress: () => go.navigate('Schools'),
           },
         ]}
       />

@@ -10,6 +10,7 @@ import type { ChatRoutes } from './chat';
 import type { PaymentsRoutes } from './payments';
 import type { QueueRoutes } from './queue';
 import type { ShopRoutes } from './shop';
+import type { MerchantsRoutes } from './merchants';
 
 /** Every route and its params. A route with a link takes only strings, since a path holds no more. */
 export type Routes = HomeRoutes &
@@ -20,6 +21,7 @@ export type Routes = HomeRoutes &
   RidesRoutes &
   MarketRoutes &
   ShopRoutes &
+  MerchantsRoutes &
   ChatRoutes &
   PaymentsRoutes &
   QueueRoutes &

@@ -7,11 +7,13 @@ const ports = currentPorts();
 const isBackEnd = (url: URL) =>
   [ports.auth, ports.firestore, ports.functions].includes(Number(url.port));
 const NETWORK_ERRORS = /net::ERR_|Could not reach Cloud Firestore/;
+/** A page that unloads ends its Firestore channel, which a busy emulator sometimes refuses. */
+const REFUSED_GOODBYE = /status of 400 .*\/channel\?.*TYPE=terminate/;
 
 /** One rider's phone. It finds things as a screen reader does, by role and name. */
 export class Phone {
   private readonly errors: string[] = [];
-  private readonly declared: RegExp[] = [];
+  private readonly declared: RegExp[] = [REFUSED_GOODBYE];
 
   constructor(readonly page: Page) {
     page.on('pageerror', error => this.errors.push(String(error.stack)));

@@ -8,6 +8,7 @@ import { marketRows } from './market';
 import { chatRows } from './chat';
 import { paymentsRows } from './payments';
 import { shopRows } from './shop';
+import { merchantsRows } from './merchants';
 
 export const ROWS = [
   // One list per area.
@@ -19,6 +20,7 @@ export const ROWS = [
   ...ridesRows,
   ...marketRows,
   ...shopRows,
+  ...merchantsRows,
   ...chatRows,
   ...paymentsRows,
 ];
