@@ -1,0 +1,15 @@
+export type CommunityError =
+  | 'tooManyCircles'
+  | 'circleClosed'
+  | 'membersOnly'
+  | 'modelHasCircle'
+  | 'startPassed'
+  | 'startTooFar'
+  | 'rideFull'
+  | 'rideClosed'
+  | 'rideBarred'
+  | 'organiserStays'
+  | 'fewerThanJoined'
+  | 'tooManyBlocked'
+  | 'reportDecided'
+  | 'listingInEscrow';
