@@ -1,7 +1,7 @@
 import { DEMO_PASSWORD } from '../../dev/logins';
 import { unique } from '../support/makers';
 import { cardWith, community, planRide } from './support/community';
-import { backEnd, expect, test } from './support/journey';
+import { expect, test } from './support/journey';
 
 const UNREACHED = 'Hairpin cannot be reached';
 

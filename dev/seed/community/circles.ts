@@ -1,7 +1,9 @@
 import type { CircleContent } from '../../../domain/community/circle';
 
-interface DemoCircle extends Partial<CircleContent>, Pick<CircleContent, 'kind' | 'name'> {
+interface DemoCircle extends Partial<CircleContent> {
   id: string;
+  kind: CircleContent['kind'];
+  name: string;
   founderId?: string;
 }
 

@@ -1,7 +1,7 @@
 export const groupRides = {
   title: 'Group rides',
   one: 'Ride',
-  pitch: 'See who is heading out, and join them',
+  pitch: 'See who is heading out',
   mine: 'My group rides',
   find: 'Find a ride',
   see: 'See the ride',
