@@ -278,6 +278,142 @@ service cloud.firestore {
       allow list: if isPaged() && resource.data.listed == true;
     }
 
+    // Community
+
+    function circle(id) {
+      return get(/databases/$(database)/documents/circles/$(id)).data;
+    }
+
+    function isOpenCircle(id) {
+      return isId(id) && circle(id).archived == false;
+    }
+
+    function isShownPost(id) {
+      return isId(id) && get(/databases/$(database)/documents/posts/$(id)).data.hidden == false;
+    }
+
+    function isBlockedBy(uid) {
+      let blocks = /databases/$(database)/documents/blocks/$(uid);
+      return exists(blocks) && request.auth.uid in get(blocks).data.userIds;
+    }
+
+    match /circles/{id} {
+      allow get;
+      allow list: if isPaged();
+    }
+
+    match /memberships/{id} {
+      allow get;
+      allow list: if isPaged();
+      allow create: if isSelf(incoming().userId)
+        && hasExactly(['circleId', 'userId', 'createdAt'])
+        && isOpenCircle(incoming().circleId)
+        && id == incoming().circleId + '_' + request.auth.uid
+        && incoming().createdAt == request.time;
+      allow delete: if deletesOwn();
+    }
+
+    match /posts/{id} {
+      function hasValidContent() {
+        return isText(incoming().text, 1, 2000) && areOwnPhotos(incoming().photoUrls, 9);
+      }
+
+      function isVisible() {
+        return resource.data.hidden == false || isSelf(resource.data.userId) || hasRole('staff');
+      }
+
+      function mayPostIn(circleId) {
+        return isOpenCircle(circleId)
+          && (circle(circleId).kind != 'group'
+            || exists(/databases/$(database)/documents/memberships/$(circleId + '_' + request.auth.uid)));
+      }
+
+      allow get: if resource == null || isVisible();
+      allow list: if isPaged() && isVisible();
+      allow create: if isSelf(incoming().userId) && isVerified() && isId(id)
+        && hasExactly(['circleId', 'userId', 'text', 'photoUrls', 'likeCount', 'commentCount', 'hidden', 'createdAt'])
+        && mayPostIn(incoming().circleId)
+        && incoming().likeCount == 0 && incoming().commentCount == 0 && incoming().hidden == false
+        && incoming().createdAt == request.time
+        && hasValidContent();
+      // A draft may be changed and sent again after its first answer was lost.
+      allow update: if isSelf(resource.data.userId) && resource.data.hidden == false
+        && changesOnly(['text', 'photoUrls'])
+        && hasValidContent();
+      allow delete: if deletesOwn();
+    }
+
+    match /comments/{id} {
+      allow get;
+      allow list: if isPaged();
+      allow create: if isSelf(incoming().userId) && isVerified() && isId(id)
+        && hasExactly(['postId', 'userId', 'text', 'createdAt'])
+        && isShownPost(incoming().postId)
+        && isText(incoming().text, 1, 500)
+        && incoming().createdAt == request.time;
+      allow update: if isSelf(resource.data.userId)
+        && changesOnly(['text'])
+        && isText(incoming().text, 1, 500);
+      allow delete: if deletesOwn();
+    }
+
+    match /likes/{id} {
+      allow get: if endsWithOwnId(id);
+      allow list: if isSelf(resource.data.userId);
+      allow create: if isSelf(incoming().userId)
+        && hasExactly(['postId', 'userId', 'createdAt'])
+        && isShownPost(incoming().postId)
+        && id == incoming().postId + '_' + request.auth.uid
+        && incoming().createdAt == request.time;
+      allow delete: if deletesOwn();
+    }
+
+    match /rideEvents/{id} {
+      allow get;
+      allow list: if isPaged();
+    }
+
+    match /blocks/{uid} {
+      allow get: if isSelf(uid);
+      allow create, update: if isSelf(uid)
+        && hasExactly(['userIds'])
+        && isIdList(incoming().userIds, 500)
+        && !(uid in incoming().userIds);
+    }
+
+    match /reports/{id} {
+      // Reporting a message shows it to staff, so only a member of its thread may.
+      function namesTarget() {
+        return isId(incoming().targetId)
+          && (incoming().targetType == 'message'
+            ? isId(incoming().threadId)
+              && request.auth.uid in get(/databases/$(database)/documents/threads/$(incoming().threadId)).data.memberIds
+            : incoming().threadId == ''
+              && incoming().targetType in ['post', 'comment', 'review', 'listing', 'rider']);
+      }
+
+      function isNewReport() {
+        return isSelf(incoming().reporterId)
+          && hasExactly(['targetType', 'targetId', 'threadId', 'reporterId', 'verified', 'reason', 'note', 'status', 'createdAt'])
+          && namesTarget()
+          && id == [incoming().targetType, incoming().threadId, incoming().targetId, request.auth.uid].join('_')
+          && incoming().verified == isVerified()
+          && incoming().reason in ['spam', 'fraud', 'abuse', 'danger', 'unlawful', 'other']
+          && isText(incoming().note, 0, 300)
+          && incoming().status == 'open'
+          && incoming().createdAt == request.time;
+      }
+
+      allow get: if endsWithOwnId(id);
+      allow create: if isNewReport();
+      // Once staff have decided, the same riders cannot hide a post again.
+      allow update: if isNewReport() && resource.data.status != 'open' && resource.data.targetType != 'post';
+    }
+
+    match /reportCases/{id} {
+      allow read: if hasRole('staff');
+    }
+
     // Market
 
     match /listings/{id} {
@@ -381,12 +517,20 @@ service cloud.firestore {
         return isAmong(get(/databases/$(database)/documents/threads/$(threadId)).data.memberIds);
       }
 
+      // In a group, a blocked rider's messages are only hidden, since the others may want them.
+      function isBlockedByPartner() {
+        let thread = get(/databases/$(database)/documents/threads/$(threadId)).data;
+        let others = thread.memberIds.removeAll([request.auth.uid]);
+        return !thread.get('group', false) && others.size() > 0 && isBlockedBy(others[0]);
+      }
+
       allow read: if isAmong(resource.data.memberIds) || isAmong(resource.data.unreadIds);
 
       match /messages/{id} {
         allow get: if isMember();
         allow list: if isPaged() && isMember();
         allow create: if isSelf(incoming().userId) && isMember()
+          && isId(id) && !isBlockedByPartner()
           && hasExactly(['threadId', 'userId', 'clientId', 'text', 'sentAt'])
           && incoming().threadId == threadId
           && isId(incoming().clientId)

@@ -3,6 +3,7 @@ import type { StandIns } from '../functions/standIns';
 import { seedAccounts } from './accounts/seedAccounts';
 import { seedCatalogue } from './catalogue/seedCatalogue';
 import { seedOwners } from './catalogue/seedOwners';
+import { seedCommunity } from './community/seedCommunity';
 import { seedMarket } from './market/seedMarket';
 import { createPictures } from './pictures';
 import { seededRandom } from './random';
@@ -20,6 +21,7 @@ const SEEDS: ((seeding: Seeding) => Promise<void>)[] = [
   seedArticles,
   seedLicence,
   seedRides,
+  seedCommunity,
   seedMarket,
   seedShop,
   seedMerchants,

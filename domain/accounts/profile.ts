@@ -18,7 +18,8 @@ export const profileSchema = z.object({
   city: z.string(),
   avatarUrl: z.string().nullable(),
   role: roleSchema,
-  totalKm: z.number(),
+  /** Null while the rider keeps off the leaderboard. */
+  totalKm: z.number().nullable(),
   createdAt: timeSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;

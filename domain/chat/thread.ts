@@ -17,6 +17,7 @@ export const threadSchema = z.object({
   /** A message that steers a trade away from escrow gets a caution. */
   cautions: z.boolean(),
   lastText: z.string().nullable(),
+  lastUserId: z.string().nullable().default(null),
   lastAt: timeSchema.nullable(),
   /** By member, the time of the last message that they have read. */
   readUpTo: z.record(z.string(), z.number()),
@@ -50,6 +51,11 @@ export function recountUnread(thread: Thread): Pick<Thread, 'unseen' | 'unreadId
     unseen,
     unreadIds: thread.memberIds.filter(uid => unreadIn({ ...thread, unseen }, uid) > 0),
   };
+}
+
+/** The other member of a thread of two. */
+export function partnerOf(thread: Thread, uid: string): string | undefined {
+  return thread.group ? undefined : thread.memberIds.find(other => other !== uid);
 }
 
 export function threadLink(thread: Thread): string {

@@ -1,5 +1,6 @@
 import type { AccountsError } from '../accounts/errors';
 import type { CatalogueError } from '../catalogue/errors';
+import type { CommunityError } from '../community/errors';
 import type { InputError } from '../input/errors';
 import type { MarketError } from '../market/errors';
 import type { MediaError } from '../media/errors';
@@ -25,6 +26,7 @@ export type ErrorCode =
   | InputError
   | AccountsError
   | CatalogueError
+  | CommunityError
   | MediaError
   | MarketError
   | MerchantsError

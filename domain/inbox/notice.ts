@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountNotices } from '../accounts/notices';
 import { chatNotices } from '../chat/notices';
+import { communityNotices } from '../community/notices';
 import { contract } from '../core/contract';
 import { idSchema, timeSchema } from '../core/documents';
 import { bilingualSchema, type Language } from '../core/language';
@@ -14,6 +15,7 @@ import { merchantNotices } from '../merchants/notices';
 const templates = {
   ...accountNotices,
   ...staffNotices,
+  ...communityNotices,
   ...marketNotices,
   ...shopNotices,
   ...merchantNotices,

@@ -6,6 +6,8 @@ export const NOTICE_KINDS = [
   'bookings',
   'watching',
   'messages',
+  'comments',
+  'groupRides',
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 

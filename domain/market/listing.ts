@@ -24,6 +24,7 @@ export const listingSchema = z.object({
       'reopen',
       'sell',
       'takeBack',
+      'takeDown',
     ],
     ['seller'],
   ),
@@ -109,5 +110,12 @@ export const LISTING_TABLE: StateTable<Listing> = {
     { from: ['reserved'], action: 'reopen', who: ['system'], to: 'live' },
     { from: ['reserved'], action: 'sell', who: ['system'], to: 'sold' },
     { from: ['reserved'], action: 'takeBack', who: ['system'], to: 'withdrawn' },
+    {
+      from: ['pending_review', 'live', 'rejected', 'withdrawn', 'sold'],
+      action: 'takeDown',
+      who: ['system'],
+      to: 'rejected',
+      needs: 'reason',
+    },
   ],
 };

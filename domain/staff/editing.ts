@@ -13,6 +13,7 @@ export const ENTRY_KINDS = [
   'lesson',
   'route',
   'product',
+  'circle',
 ] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 

@@ -1,6 +1,7 @@
 import { accountsArea } from './accounts/area';
 import { catalogueArea } from './catalogue/area';
 import { chatArea } from './chat/area';
+import { communityArea } from './community/area';
 import type { Area } from './core/server';
 import { inboxArea } from './inbox/area';
 import { marketArea } from './market/area';
@@ -18,6 +19,7 @@ export const AREAS: readonly Area[] = [
   catalogueArea,
   articlesArea,
   licenceArea,
+  communityArea,
   ridesArea,
   marketArea,
   shopArea,

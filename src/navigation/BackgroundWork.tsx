@@ -5,6 +5,7 @@ import { usePlatform } from '../context/platform';
 import { useMailLanguage } from '../hooks/accounts/usePreferences';
 import { useHasAccess, useOwner } from '../hooks/accounts/useSession';
 import { useOutbox } from '../hooks/chat/useMessages';
+import { useRideReminders } from '../hooks/community/useRideReminders';
 import { useAlertLinks, useNoticeAlerts } from '../hooks/inbox/useAlerts';
 import { useRideWork } from '../hooks/rides/useRideWork';
 import { signInPrompt } from '../stores/session';
@@ -33,6 +34,7 @@ function RiderWork({ uid }: { uid: string }): null {
   useEffect(() => void forgetUnusedFiles(files, uid), [files, uid]);
   useNoticeAlerts();
   useMailLanguage();
+  useRideReminders();
   useExamDelivery(uid);
   useOutbox();
   useEffect(() => adoptGuestCart(uid), [uid]);

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import House from 'lucide-react-native/icons/house';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +17,7 @@ import { useLocale } from '../hooks/useLocale';
 const STOPS = [
   { name: 'Home', icon: House, label: 'home.tab' },
   { name: 'Market', icon: Tag, label: 'market.tab' },
+  { name: 'Circles', icon: UsersRound, label: 'community.title' },
   { name: 'Me', icon: UserRound, label: 'accounts.me' },
 ] as const;
 

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { SafetyHost } from '../components/community/SafetyHost';
 import { ConfirmHost } from '../components/ui/Overlays';
 import { colors } from '../constants/theme';
 import { usePlatform } from '../context/platform';
@@ -41,6 +42,7 @@ export function Navigator(): ReactNode {
             />
           ))}
         </Stack.Navigator>
+        <SafetyHost />
         <ConfirmHost />
         <BackgroundWork />
       </BottomSheetModalProvider>

@@ -41,11 +41,18 @@ export interface LocalAlert {
   channel: { id: string; name: string };
 }
 
+export interface TimedAlert extends LocalAlert {
+  at: number;
+}
+
 export interface Alerts {
   allowed(): Promise<boolean>;
   /** Shows the system's question, unless the rider has already answered it. */
   ask(): Promise<boolean>;
   show(alert: LocalAlert): Promise<void>;
+  /** Makes these the only ones of their group that wait to be shown. Those already due are left out. */
+  schedule(group: string, alerts: readonly TimedAlert[]): Promise<void>;
+  /** Removes those on show, and those that wait. */
   clear(): Promise<void>;
   onOpen(open: (link: string) => void): () => void;
 }

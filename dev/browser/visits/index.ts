@@ -6,6 +6,7 @@ import type { Routes } from '../../../src/types/routes';
 import { settled } from '../browser';
 import { accountsVisits } from './accounts';
 import { catalogueVisits } from './catalogue';
+import { communityVisits } from './community';
 import { staffVisits } from './staff';
 import { ridesVisits } from './rides';
 import { marketVisits } from './market';
@@ -21,6 +22,7 @@ import { merchantsVisits } from './merchants';
 const visits: Visits<Routes> = {
   ...catalogueVisits,
   ...accountsVisits,
+  ...communityVisits,
   ...staffVisits,
   ...articlesVisits,
   ...licenceVisits,

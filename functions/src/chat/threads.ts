@@ -11,7 +11,7 @@ import { Refusal } from '../../../domain/core/errors';
 import { SECOND } from '../../../domain/core/time';
 import { handle } from '../core/calls';
 import type { Server } from '../core/server';
-import { amend, createOnce, parseDoc, parseIfPresent } from '../core/store';
+import { amend, createOnce, derive, parseDoc, parseIfPresent } from '../core/store';
 import { forEachDoc } from '../core/walk';
 import { notify } from '../inbox/notify';
 
@@ -32,6 +32,7 @@ export async function openThread(server: Server, { id, ...thread }: NewThread): 
     cautions: false,
     ...thread,
     lastText: null,
+    lastUserId: null,
     lastAt: null,
     readUpTo: {},
     unseen: [],
@@ -46,9 +47,8 @@ async function reviseThread(
   id: string,
   revise: (thread: Thread) => Partial<Thread> | Promise<Partial<Thread>>,
 ): Promise<void> {
-  await amend(threadRef(server, id), async current => {
-    const thread = parseIfPresent(current, threadSchema);
-    if (!thread) return null;
+  await derive(threadRef(server, id), async current => {
+    const thread = parseDoc(current, threadSchema);
     const changes = await revise(thread);
     const unread = recountUnread({ ...thread, ...changes });
     const nudgeAt =
@@ -87,6 +87,7 @@ export function noteMessage(server: Server, threadId: string, id: string): Promi
     const others = thread.unseen.filter(other => other.id !== id);
     return {
       lastText: last?.text ?? null,
+      lastUserId: last?.userId ?? null,
       lastAt: last?.sentAt ?? null,
       unseen: message ? [...others, { id, userId: message.userId, at: message.sentAt }] : others,
     };

@@ -61,7 +61,7 @@ export const listingProcess: Process<Listing> = {
   tells: { approve: ['listingApproved', 'seller'], reject: ['listingRejected', 'seller'] },
   audits: { approve: 'market.audit.approved', reject: 'market.audit.rejected' },
   effects: (_, listing, { action, reason, at }) => ({
-    rejectReason: action === 'reject' ? reason : null,
+    rejectReason: listing.status === 'rejected' ? reason : null,
     ...((action === 'edit' || action === 'takeBack') && { approved: false }),
     ...(listing.status === 'live' && onGoingLive(listing, at)),
   }),

@@ -48,7 +48,9 @@ export async function countWithin(
       rides: rides + sign,
       listed: allTime.listed,
     });
-  transaction.update(server.db.doc(`users/${userId}`), { totalKm: moved(allTime.km) });
+  transaction.update(server.db.doc(`users/${userId}`), {
+    totalKm: allTime.listed ? moved(allTime.km) : null,
+  });
 }
 
 async function standingOn(server: Server, board: Board, uid: string): Promise<Standings[Board]> {
@@ -85,6 +87,8 @@ export const setListedHandler = handle(setListed, (server, { listed }, { uid }) 
       server.db.collection('rideTotals').where('userId', '==', uid),
     );
     totals.forEach(total => transaction.update(total.ref, { listed }));
+    const totalKm = listed ? Number(allTime.get('km') ?? 0) : null;
+    transaction.update(server.db.doc(`users/${uid}`), { totalKm });
     if (!allTime.exists)
       transaction.create(allTime.ref, { ...NOTHING_YET, userId: uid, period: 'all', listed });
   }),

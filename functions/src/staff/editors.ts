@@ -1,6 +1,7 @@
 import type { EntryKind } from '../../../domain/staff/editing';
 import { articleEditor } from '../articles/editor';
 import { brandEditor, modelEditor } from '../catalogue/editors';
+import { circleEditor } from '../community/circles';
 import { lessonEditor, questionEditor, tipEditor } from '../licence/editors';
 import { routeEditor } from '../rides/editor';
 import type { Editor } from './editor';
@@ -15,4 +16,5 @@ export const EDITORS: Record<EntryKind, Editor> = {
   lesson: lessonEditor,
   route: routeEditor,
   product: productEditor,
+  circle: circleEditor,
 };

@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import type { Profile } from '../../../domain/accounts/profile';
 import { cityName } from '../../../domain/places/cities';
 import { useProfile } from '../../hooks/accounts/useProfile';
 import { useAccessProblem, useSession } from '../../hooks/accounts/useSession';
@@ -10,38 +11,53 @@ import { dotted } from '../../utils/text';
 import { Button, Card, Column, IconButton, Inline, Loaded, Note, Txt } from '../ui';
 import { Avatar } from './Avatar';
 
-function OwnCard({ uid }: { uid: string }): ReactNode {
+export function ProfileCard({
+  profile,
+  children,
+}: {
+  profile: Profile;
+  children?: ReactNode;
+}): ReactNode {
   const { t, language } = useLocale();
+  return (
+    <Card>
+      <Inline gap="row">
+        <Avatar rider={profile} size={60} />
+        <Column fill>
+          <Txt kind="eyebrow" ink="accent">
+            {t(`accounts.roles.${profile.role}`)}
+          </Txt>
+          <Txt kind="subheading" numberOfLines={2}>
+            {profile.displayName}
+          </Txt>
+          <Txt kind="caption" ink="soft">
+            {dotted(
+              cityName(language, profile.city),
+              t('accounts.joined', { month: showTime(profile.createdAt, 'month') }),
+            )}
+          </Txt>
+        </Column>
+        {children}
+      </Inline>
+    </Card>
+  );
+}
+
+function OwnCard({ uid }: { uid: string }): ReactNode {
+  const { t } = useLocale();
   const go = useGo();
   const source = useProfile(uid);
   return (
     <Loaded source={source} skeleton={[98]}>
       {profile => (
-        <Card>
-          <Inline gap="row">
-            <Avatar rider={profile} size={60} />
-            <Column fill>
-              <Txt kind="eyebrow" ink="accent">
-                {t(`accounts.roles.${profile.role}`)}
-              </Txt>
-              <Txt kind="subheading" numberOfLines={2}>
-                {profile.displayName}
-              </Txt>
-              <Txt kind="caption" ink="soft">
-                {dotted(
-                  cityName(language, profile.city),
-                  t('accounts.joined', { month: showTime(profile.createdAt, 'month') }),
-                )}
-              </Txt>
-            </Column>
-            <IconButton
-              bare
-              icon={Pencil}
-              label={t('accounts.editProfile')}
-              onPress={() => go.navigate('EditProfile')}
-            />
-          </Inline>
-        </Card>
+        <ProfileCard profile={profile}>
+          <IconButton
+            bare
+            icon={Pencil}
+            label={t('accounts.editProfile')}
+            onPress={() => go.navigate('EditProfile')}
+          />
+        </ProfileCard>
       )}
     </Loaded>
   );

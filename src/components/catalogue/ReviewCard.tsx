@@ -7,6 +7,7 @@ import { useLocale } from '../../hooks/useLocale';
 import type { Authored } from '../../services/accounts/profiles';
 import { askFirst } from '../../stores/overlays';
 import { Byline } from '../accounts/Byline';
+import { SafetyButton } from '../community/SafetyButton';
 import { PhotoGrid } from '../media/Gallery';
 import { Button, Card, Inline, Txt } from '../ui';
 import { Stars } from './Stars';
@@ -45,8 +46,9 @@ export function ReviewCard({
   return (
     <Card role="article">
       <Byline author={review.author} at={review.createdAt}>
-        <Stars rating={review.rating} />
+        <SafetyButton type="review" id={review.id} authorId={review.userId} />
       </Byline>
+      <Stars rating={review.rating} />
       <Txt numberOfLines={brief ? 5 : undefined}>{review.text}</Txt>
       <PhotoGrid urls={brief ? review.photoUrls.slice(0, 3) : review.photoUrls} />
       {own && <OwnerActions review={review} />}

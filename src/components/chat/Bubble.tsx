@@ -11,6 +11,8 @@ import { useLocale } from '../../hooks/useLocale';
 import { discardMessage, resendMessage } from '../../stores/outbox';
 import { showTime } from '../../utils/dates';
 import { RiderName } from '../accounts/RiderName';
+import { RiderLink } from '../community/RiderLink';
+import { SafetyButton } from '../community/SafetyButton';
 import { Button, Column, Inline, Note, Txt } from '../ui';
 
 const PAUSE_MS = 10 * MINUTE;
@@ -53,13 +55,25 @@ export function Bubble({ thread, line, previous }: BubbleProps): ReactNode {
         </Txt>
       )}
       {thread.group && !own && previous?.userId !== line.userId && (
-        <RiderName uid={line.userId} kind="caption" ink="soft" />
+        <RiderLink uid={line.userId} style={styles.atStart}>
+          <RiderName uid={line.userId} kind="caption" ink="soft" />
+        </RiderLink>
       )}
-      <View role="article" style={[styles.bubble, own ? styles.own : styles.theirs]}>
-        <Txt kind="prose" selectable>
-          {line.text}
-        </Txt>
-      </View>
+      <Inline style={own && styles.ownRow}>
+        <View role="article" style={[styles.bubble, own ? styles.own : styles.theirs]}>
+          <Txt kind="prose" selectable>
+            {line.text}
+          </Txt>
+        </View>
+        {!!line.messageId && (
+          <SafetyButton
+            type="message"
+            id={line.messageId}
+            threadId={thread.id}
+            authorId={line.userId}
+          />
+        )}
+      </Inline>
       <Progress line={line} />
       {caution && <Note tone="caution" icon={ShieldAlert} text={t(`chat.cautions.${caution}`)} />}
     </Column>
@@ -71,15 +85,14 @@ const styles = StyleSheet.create({
   time: { paddingVertical: space.sm },
   bubble: {
     maxWidth: '82%',
+    flexShrink: 1,
     paddingHorizontal: 14,
     paddingVertical: space.sm,
     borderRadius: radii.shelf,
   },
-  own: { alignSelf: 'flex-end', borderBottomRightRadius: space.xs, backgroundColor: colors.deep },
-  theirs: {
-    alignSelf: 'flex-start',
-    borderBottomLeftRadius: space.xs,
-    backgroundColor: colors.raised,
-  },
+  ownRow: { justifyContent: 'flex-end' },
+  own: { borderBottomRightRadius: space.xs, backgroundColor: colors.deep },
+  theirs: { borderBottomLeftRadius: space.xs, backgroundColor: colors.raised },
+  atStart: { alignSelf: 'flex-start' },
   atEnd: { alignSelf: 'flex-end' },
 });

@@ -3,18 +3,21 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Thread } from '../../../domain/chat/thread';
+import { partnerOf, type Thread } from '../../../domain/chat/thread';
 import { colors, space } from '../../constants/theme';
+import { useOwner } from '../../hooks/accounts/useSession';
 import { useMessages } from '../../hooks/chat/useMessages';
 import { useReading } from '../../hooks/chat/useThreads';
+import { useUnblocked } from '../../hooks/community/useSafety';
 import { useLocale } from '../../hooks/useLocale';
+import { UnlessBlocked } from '../community/UnlessBlocked';
 import { Button, Column, EmptyState, Loaded, Note } from '../ui';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
 
 function Lines({ thread }: { thread: Thread }): ReactNode {
   const { t } = useLocale();
-  const { loadMore, loadingMore, ...messages } = useMessages(thread.id);
+  const { loadMore, loadingMore, ...messages } = useUnblocked(useMessages(thread.id), 'userId');
   return (
     <Loaded source={messages} skeleton={[44, 44, 44]}>
       {lines =>
@@ -59,6 +62,7 @@ function Lines({ thread }: { thread: Thread }): ReactNode {
 export function Chat({ thread }: { thread: Thread }): ReactNode {
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
+  const partnerId = partnerOf(thread, useOwner());
   useReading(thread);
   return (
     <KeyboardAvoidingView
@@ -72,7 +76,9 @@ export function Chat({ thread }: { thread: Thread }): ReactNode {
       </Column>
       <View style={[styles.foot, { paddingBottom: bottom + space.sm }]}>
         {thread.group || thread.memberIds.length > 1 ? (
-          <Composer threadId={thread.id} />
+          <UnlessBlocked uid={partnerId}>
+            <Composer threadId={thread.id} />
+          </UnlessBlocked>
         ) : (
           <Note text={t('chat.partnerLeft')} />
         )}

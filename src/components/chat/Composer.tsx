@@ -9,21 +9,33 @@ import { Column, Inline, Tap, Txt } from '../ui';
 
 export function Composer({ threadId }: { threadId: string }): ReactNode {
   const { t } = useLocale();
-  const form = useComposer(threadId);
+  return <ComposerBox form={useComposer(threadId)} label={t('chat.message')} />;
+}
+
+/** A growing box with a Send button, for any form whose one field is `text`. */
+export function ComposerBox({
+  form,
+  label,
+}: {
+  form: ReturnType<typeof useComposer>;
+  label: string;
+}): ReactNode {
+  const { t } = useLocale();
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
+  const problem = fieldState.error?.message ?? form.problem;
   const blank = field.value.trim() === '';
   return (
     <Column gap="xs">
-      {!blank && fieldState.error && (
+      {!blank && !!problem && (
         <Txt kind="caption" ink="bad" role="alert">
-          {fieldState.error.message}
+          {problem}
         </Txt>
       )}
       <Inline style={styles.row}>
         <TextInput
           multiline
-          aria-label={t('chat.message')}
-          placeholder={t('chat.message')}
+          aria-label={label}
+          placeholder={label}
           placeholderTextColor={colors.dim}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={1.6}

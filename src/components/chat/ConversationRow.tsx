@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { threadLink, unreadIn } from '../../../domain/chat/thread';
 import { panel, space } from '../../constants/theme';
 import { useOwner } from '../../hooks/accounts/useSession';
+import { useHasBlocked } from '../../hooks/community/useSafety';
 import { useLocale } from '../../hooks/useLocale';
 import type { Conversation } from '../../services/chat/threads';
 import { showAge } from '../../utils/dates';
@@ -17,6 +18,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const { group, partner, lastText, lastAt } = conversation;
   const title = conversation.title[language];
   const face = group ? { displayName: title, avatarUrl: conversation.photoUrl } : partner;
+  const blocked = useHasBlocked(conversation.lastUserId);
   const unread = unreadIn(conversation, useOwner());
   return (
     <Tap
@@ -41,7 +43,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
         )}
         <Inline>
           <Txt ink={unread > 0 ? 'text' : 'soft'} numberOfLines={1} style={styles.words}>
-            {lastText}
+            {blocked ? t('safety.blocked') : lastText}
           </Txt>
           <CountBadge count={unread} />
         </Inline>

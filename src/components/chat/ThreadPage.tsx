@@ -1,9 +1,11 @@
 import { useLinkTo } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { partnerOf } from '../../../domain/chat/thread';
 import { useOwner } from '../../hooks/accounts/useSession';
 import { useThread } from '../../hooks/chat/useThreads';
 import { useLocale } from '../../hooks/useLocale';
 import { RiderName } from '../accounts/RiderName';
+import { RiderLink } from '../community/RiderLink';
 import { Thumb } from '../media/Thumb';
 import { LoadedScreen, Row, RowGroup, Screen } from '../ui';
 import { Chat } from './Chat';
@@ -16,12 +18,18 @@ export function ThreadPage({ threadId }: { threadId: string }): ReactNode {
   return (
     <LoadedScreen title={t('chat.title')} source={useThread(threadId)} skeleton={[64, 44, 44]}>
       {thread => {
-        const partnerId = thread.group ? undefined : thread.memberIds.find(other => other !== uid);
+        const partnerId = partnerOf(thread, uid);
         return (
           <Screen
             fixed
             title={t('chat.title')}
-            heading={partnerId && <RiderName uid={partnerId} kind="subheading" role="heading" />}
+            heading={
+              partnerId && (
+                <RiderLink uid={partnerId}>
+                  <RiderName uid={partnerId} kind="subheading" role="heading" />
+                </RiderLink>
+              )
+            }
             toolbar={
               <RowGroup>
                 <Row

@@ -2,11 +2,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, type ReactNode } from 'react';
 import { searchCatalogue } from '../../../domain/catalogue/search';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import { useCircleHits } from '../../hooks/community/useCircles';
 import { useDerived, type Loadable } from '../../hooks/data/useLoad';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 import { BrandRow } from '../catalogue/BrandRow';
 import { ModelRow } from '../catalogue/ModelRow';
+import { CircleRow } from '../community/CircleRow';
 import { ListingHits } from '../market/ListingHits';
 import { EmptyState, Loaded } from '../ui';
 import { SearchGroup } from './SearchGroup';
@@ -24,7 +26,8 @@ export function SearchHits({ query }: { query: string }): ReactNode {
   const models = { ...hits, data: hits.data?.models };
 
   const articles = useArticleHits(query);
-  const groups: Loadable<readonly unknown[]>[] = [brands, models, articles];
+  const circles = useCircleHits(query);
+  const groups: Loadable<readonly unknown[]>[] = [brands, models, articles, circles];
   const awaited = groups.find(group => !group.data && !group.error);
   if (!groups.some(group => group.data?.length)) {
     return (
@@ -57,6 +60,11 @@ export function SearchHits({ query }: { query: string }): ReactNode {
         title={t('articles.title')}
         items={articles.data}
         renderItem={article => <ArticleRow article={article} />}
+      />
+      <SearchGroup
+        title={t('community.title')}
+        items={circles.data}
+        renderItem={circle => <CircleRow circle={circle} />}
       />
       {awaited && (
         <Loaded source={awaited} skeleton={[112]}>

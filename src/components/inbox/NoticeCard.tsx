@@ -1,8 +1,10 @@
 import { useLinkTo } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Tag from 'lucide-react-native/icons/tag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Package from 'lucide-react-native/icons/package';
@@ -21,6 +23,8 @@ export const KIND_ICONS: Record<NoticeKind, LucideIcon> = {
   gear: Package,
   bookings: CalendarCheck,
   watching: Tag,
+  comments: MessageSquare,
+  groupRides: CalendarDays,
   messages: MessageCircle,
 };
 

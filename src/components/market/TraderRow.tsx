@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { cityName } from '../../../domain/places/cities';
 import { useProfile } from '../../hooks/accounts/useProfile';
+import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 import { showTime } from '../../utils/dates';
 import { dotted } from '../../utils/text';
@@ -15,6 +16,7 @@ export interface TraderRowProps {
 
 export function TraderRow({ uid, side, onChat }: TraderRowProps): ReactNode {
   const { t, language } = useLocale();
+  const go = useGo();
   const rider = useProfile(uid).data;
   const role = t(`escrow.sides.${side}`);
   return (
@@ -30,7 +32,7 @@ export function TraderRow({ uid, side, onChat }: TraderRowProps): ReactNode {
         )
       }
       value={onChat && t('escrow.chat')}
-      onPress={onChat}
+      onPress={onChat ?? (() => go.push('Rider', { uid }))}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { reportQueue } from '../community/reportQueue';
 import { disputeQueue, listingQueue } from '../market/queues';
 import type { QueueKind } from './queueKind';
 import { shopQueues } from '../shop/queues';
@@ -7,6 +8,7 @@ import { merchantQueue } from '../merchants/applications';
 export const QUEUE_KINDS: readonly [QueueKind, ...QueueKind[]] = [
   listingQueue,
   merchantQueue,
+  reportQueue,
   disputeQueue,
   ...shopQueues,
 ];

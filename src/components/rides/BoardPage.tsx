@@ -10,14 +10,15 @@ import { useBoard, type Placing } from '../../hooks/rides/useLeaderboard';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
 import { Avatar } from '../accounts/Avatar';
-import { Column, Inline, PagedList, Txt } from '../ui';
+import { RiderLink } from '../community/RiderLink';
+import { Column, PagedList, Txt } from '../ui';
 
 function PlacingRow({ placing: { rank, author, userId, km } }: { placing: Placing }): ReactNode {
   const { t, language } = useLocale();
   const mine = userId === useOwner();
   const podium = rank <= 3;
   return (
-    <Inline style={[styles.row, mine && styles.mine]}>
+    <RiderLink uid={author?.id} style={[styles.row, mine && styles.mine]}>
       <View style={[styles.rank, podium && styles.podium]}>
         <Txt kind="figure" ink={podium ? 'onAccent' : 'soft'}>
           {rank}
@@ -37,7 +38,7 @@ function PlacingRow({ placing: { rank, author, userId, km } }: { placing: Placin
       <Txt kind="figure" ink={podium ? 'accent' : 'text'}>
         {kilometres(km, km < 1000 ? 1 : 0)}
       </Txt>
-    </Inline>
+    </RiderLink>
   );
 }
 
@@ -59,7 +60,14 @@ export function BoardPage({ board, shown }: { board: Board; shown: boolean }): R
 }
 
 const styles = StyleSheet.create({
-  row: { ...panel, paddingHorizontal: space.row, paddingVertical: space.sm },
+  row: {
+    ...panel,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.row,
+    paddingVertical: space.sm,
+  },
   mine: { borderColor: colors.accent },
   rank: { minWidth: 26, alignItems: 'center', paddingVertical: 3, borderRadius: space.sm },
   podium: { backgroundColor: colors.accent },

@@ -24,7 +24,7 @@ export function useProfileForm({
     initial: { displayName, city, avatarUrl },
     draft: { title: t('accounts.editProfile') },
     send: content => saveProfile(id, content),
-    refresh: [['profile', id], ['reviews']],
+    refresh: [['profile', id], ['reviews'], ['posts'], ['comments']],
     onDone: useFinish(t('common.saved')),
   });
 }

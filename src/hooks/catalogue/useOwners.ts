@@ -21,6 +21,7 @@ import { showToast } from '../../stores/overlays';
 import { releaseUploads } from '../../stores/uploads';
 import { useCity } from '../accounts/usePreferences';
 import { useHasAccess, useOwner } from '../accounts/useSession';
+import { useUnblocked } from '../community/useSafety';
 import { useAction, type Action } from '../data/useAction';
 import { useLoad, type Loadable } from '../data/useLoad';
 import { usePages, type Paged } from '../data/usePages';
@@ -30,10 +31,11 @@ import { useLocale } from '../useLocale';
 import type { ModelOutline } from './useModel';
 
 export function useReviews(modelId: string, pageSize?: number): Paged<Authored<Review>> {
-  return usePages({
+  const reviews = usePages({
     key: ['reviews', modelId, pageSize],
     load: after => readReviews(modelId, after, pageSize),
   });
+  return useUnblocked(reviews, 'userId');
 }
 
 export function useOwnReview(modelId: string): Loadable<Review | null> {

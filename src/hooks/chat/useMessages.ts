@@ -16,12 +16,14 @@ import { useLive } from '../data/useLive';
 import type { Paged } from '../data/usePages';
 import { useSubmitForm, type FormOf } from '../forms/useSubmitForm';
 
-/** Its id stays the same from the outbox to the thread. */
-export type ChatLine = Message & Pick<Outgoing, 'state'>;
+/** Its id stays the same from the outbox to the thread. It has a `messageId` once it has arrived. */
+export type ChatLine = Message & Pick<Outgoing, 'state'> & { messageId?: string };
 
 function linesOf(arrived: readonly Message[], outgoing: readonly Outgoing[]): ChatLine[] {
   const oldestFirst = [
-    ...arrived.map(message => ({ ...message, state: 'sent' as const })).reverse(),
+    ...arrived
+      .map(message => ({ ...message, messageId: message.id, state: 'sent' as const }))
+      .reverse(),
     ...outgoing,
   ];
   return uniqBy(

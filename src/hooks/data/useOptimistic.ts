@@ -5,7 +5,12 @@ import { queryClient } from '../../stores/queries';
 import { errorText } from '../../utils/errorText';
 import type { LoadOptions } from './useLoad';
 
-type Change<Data> = (show: (current: Data) => Data, save: () => Promise<unknown>) => void;
+type Change<Data> = (
+  show: (current: Data) => Data,
+  save: () => Promise<unknown>,
+  /** With `reload` off, the data is read again only after a failure. */
+  options?: { reload: boolean },
+) => void;
 
 /** Shows a change at once in whatever is loaded under `key`, and takes it back if saving fails. */
 export function useOptimistic<Data>({ key }: Pick<LoadOptions, 'key'>): Change<Data> {
@@ -30,8 +35,8 @@ export function useOptimistic<Data>({ key }: Pick<LoadOptions, 'key'>): Change<D
       before?.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));
       showToast(errorText(error), 'bad');
     },
-    onSettled() {
-      if (queryClient.isMutating({ mutationKey: key }) === 1)
+    onSettled(_, error, [, , options]) {
+      if (options?.reload === false ? error : queryClient.isMutating({ mutationKey: key }) === 1)
         void queryClient.invalidateQueries(loaded);
     },
   });

@@ -15,6 +15,7 @@ import {
   type Makes,
 } from '../../services/market/browsing';
 import { queryClient } from '../../stores/queries';
+import { useUnblocked } from '../community/useSafety';
 import { useLive } from '../data/useLive';
 import { useLoad, useQueryKey, type Loadable } from '../data/useLoad';
 import { usePages, type Paged } from '../data/usePages';
@@ -24,11 +25,12 @@ import { useSettled } from '../useSettled';
 const NO_MAKES: Makes = { field: 'modelId', ids: [] };
 
 export function useListings(filters: ListingFilters, sort: ListingSort): Paged<Listing> {
-  return usePages({
+  const listings = usePages({
     key: ['listings', 'all', filters, sort],
     shared: true,
     load: after => readListings(filters, sort, after),
   });
+  return useUnblocked(listings, 'sellerId');
 }
 
 export function useListingStats(filters: ListingFilters): Loadable<ListingStats> {
@@ -40,12 +42,13 @@ export function useListingStats(filters: ListingFilters): Loadable<ListingStats>
 }
 
 export function useListingsOf(makes: Makes, pageSize?: number): Paged<Listing> {
-  return usePages({
+  const listings = usePages({
     key: ['listings', 'of', makes, pageSize],
     shared: true,
     enabled: makes.ids.length > 0,
     load: after => readListingsOf(makes, after, pageSize),
   });
+  return useUnblocked(listings, 'sellerId');
 }
 
 /** The listings of the brands that a search found, or else of its best models. */

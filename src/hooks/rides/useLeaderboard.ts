@@ -37,5 +37,5 @@ export function useStandings(): Loadable<Standings> {
 }
 
 export function useSetListed(): Action<boolean> {
-  return useAction({ run: saveListed, refresh: [['standings'], ['leaderboard']] });
+  return useAction({ run: saveListed, refresh: [['standings'], ['leaderboard'], ['profile']] });
 }

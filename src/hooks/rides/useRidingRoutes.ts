@@ -36,8 +36,8 @@ export function useRoutesById(ids: readonly string[]): Loadable<RidingRoute[]> {
   return useLoad({ key: ['routes', 'chosen', ids], load: () => readRoutes(ids) });
 }
 
-export function useRidingRoute(id: string): Loadable<RidingRoute> {
-  return useLoad({ key: ['routes', 'one', id], shared: true, load: () => readRoute(id) });
+export function useRidingRoute(id: string, enabled = true): Loadable<RidingRoute> {
+  return useLoad({ key: ['routes', 'one', id], shared: true, enabled, load: () => readRoute(id) });
 }
 
 /** Opens a route's page, which paints at once from the row. */

@@ -11,6 +11,8 @@ export const inbox = {
     gear: 'Gear orders',
     bookings: 'Enquiries and bookings',
     watching: 'Price cuts and matches',
+    comments: 'Comments on my posts',
+    groupRides: 'Group rides',
     messages: 'Chat messages',
   },
 };

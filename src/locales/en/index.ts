@@ -2,6 +2,9 @@ import type { ErrorCode } from '../../../domain/core/errors';
 import { accounts, accountsErrors } from './accounts';
 import { catalogue, catalogueErrors } from './catalogue';
 import { common, commonErrors } from './common';
+import { community, communityErrors } from './community';
+import { groupRides, groupRidesErrors } from './groupRides';
+import { safety, safetyErrors } from './safety';
 import { home } from './home';
 import { inbox } from './inbox';
 import { legal } from './legal';
@@ -29,6 +32,9 @@ export const en = {
   accounts,
   catalogue,
   common,
+  community,
+  groupRides,
+  safety,
   home,
   inbox,
   legal,
@@ -55,6 +61,9 @@ export const en = {
     ...accountsErrors,
     ...catalogueErrors,
     ...commonErrors,
+    ...communityErrors,
+    ...groupRidesErrors,
+    ...safetyErrors,
     ...mediaErrors,
     ...staffErrors,
     ...ridesErrors,

@@ -38,7 +38,7 @@ export const legal = {
       },
       seen: {
         heading: 'Who sees it',
-        text: 'Your name, photo, city, bikes and what you publish are public. Contact details, addresses and papers are seen only by the party that they concern and by staff. We sell none of it.',
+        text: 'Your name, photo, city, bikes, the circles and group rides that you join, and what you publish are public. So is your total distance, unless you leave the leaderboard. Contact details, addresses and papers are seen only by the party that they concern and by staff. We sell none of it.',
       },
       location: {
         heading: 'Location and photos',

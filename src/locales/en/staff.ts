@@ -1,6 +1,7 @@
 export const staff = {
   content: 'Content',
   kinds: {
+    circle: 'Circles',
     brand: 'Brands',
     model: 'Models',
     article: 'Articles',

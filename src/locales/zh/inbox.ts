@@ -10,6 +10,8 @@ export const inbox = {
     gear: '装备订单',
     bookings: '询价与预约',
     watching: '降价与订阅',
+    comments: '帖子评论',
+    groupRides: '约骑提醒',
     messages: '聊天消息',
   },
 };

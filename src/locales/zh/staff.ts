@@ -1,6 +1,7 @@
 export const staff = {
   content: '内容管理',
   kinds: {
+    circle: '圈子',
     brand: '品牌',
     model: '车型',
     article: '文章',

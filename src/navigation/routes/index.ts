@@ -2,6 +2,7 @@ import type { Routes } from '../../types/routes';
 import type { RouteTable } from '../routeTable';
 import { accountsRoutes } from './accounts';
 import { catalogueRoutes } from './catalogue';
+import { communityRoutes } from './community';
 import { homeRoutes } from './home';
 import { staffRoutes } from './staff';
 import { articlesRoutes } from './articles';
@@ -18,6 +19,7 @@ export const ROUTES: RouteTable<Routes> = {
   ...homeRoutes,
   ...staffRoutes,
   ...catalogueRoutes,
+  ...communityRoutes,
   ...accountsRoutes,
   ...articlesRoutes,
   ...licenceRoutes,

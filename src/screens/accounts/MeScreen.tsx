@@ -8,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { IdentityCard } from '../../components/accounts/IdentityCard';
 import { MessagesRow } from '../../components/chat/MessagesRow';
+import { CommunityRows } from '../../components/community/CommunityRows';
 import { MarketRows } from '../../components/market/MarketRows';
 import { QueueRow } from '../../components/queue/QueueRow';
 import { ShopRows } from '../../components/shop/ShopRows';
@@ -51,6 +52,7 @@ export function MeScreen(): ReactNode {
           onPress={() => go.navigate('Garage')}
         />
         <Row icon={Route} label={t('rides.mine.title')} onPress={() => go.navigate('MyRides')} />
+        <CommunityRows />
         <Row
           icon={Heart}
           label={t('accounts.favourites.title')}

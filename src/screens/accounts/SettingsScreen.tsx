@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { LANGUAGES } from '../../../domain/core/language';
 import { cityName } from '../../../domain/places/cities';
+import { BlockedRidersRow } from '../../components/community/CommunityRows';
 import { NoticeSettings } from '../../components/inbox/NoticeSettings';
 import { ChoiceSheet, CitySheet, Row, RowGroup, Screen } from '../../components/ui';
 import { usePlatform } from '../../context/platform';
@@ -82,6 +83,7 @@ export function SettingsScreen(): ReactNode {
           detail={t('accounts.settings.locationText')}
           onPress={() => void openSettings()}
         />
+        {active && <BlockedRidersRow />}
       </RowGroup>
       {active && <NoticeSettings />}
       <RowGroup title={t('accounts.settings.about')}>

@@ -10,6 +10,7 @@ import { OwnerPricesSection } from '../../components/catalogue/OwnerPricesSectio
 import { ReviewsSection } from '../../components/catalogue/ReviewsSection';
 import { Rivals } from '../../components/catalogue/Rivals';
 import { SpecTable } from '../../components/catalogue/SpecTable';
+import { ModelCircle } from '../../components/community/ModelCircle';
 import { UsedOfModel } from '../../components/market/UsedOfModel';
 import { Gallery } from '../../components/media/Gallery';
 import { IconButton, Loaded, LoadedScreen, Screen, Txt } from '../../components/ui';
@@ -73,6 +74,7 @@ export function ModelScreen({ route }: ScreenProps<'Model'>): ReactNode {
               </>
             )}
           </Loaded>
+          <ModelCircle modelId={modelId} />
           <ModelArticles modelId={modelId} />
           <UsedOfModel modelId={modelId} />
           <Rivals model={model} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { yuan } from '../../../domain/core/figures';
 import { isPublic, type Listing } from '../../../domain/market/listing';
 import { HeartButton } from '../../components/accounts/HeartButton';
+import { SafetyButton } from '../../components/community/SafetyButton';
 import { EscrowSteps } from '../../components/market/EscrowSteps';
 import { ListingActions } from '../../components/market/ListingActions';
 import { ListingSummary, useListingFacts } from '../../components/market/ListingSummary';
@@ -15,6 +16,7 @@ import {
   Column,
   FactCards,
   IconButton,
+  Inline,
   LoadedScreen,
   RowGroup,
   Screen,
@@ -60,9 +62,14 @@ function ListingPage({ listing }: { listing: Listing }): ReactNode {
         <ServiceLifeCard listing={listing} />
       </Column>
       <Section title={t('market.fromSeller')}>
-        <RowGroup>
-          <TraderRow uid={listing.sellerId} side="seller" />
-        </RowGroup>
+        <Inline>
+          <Column fill>
+            <RowGroup>
+              <TraderRow uid={listing.sellerId} side="seller" />
+            </RowGroup>
+          </Column>
+          <SafetyButton type="listing" id={listing.id} authorId={listing.sellerId} />
+        </Inline>
         <SellerWords listing={listing} />
       </Section>
       <PriceCheck listing={listing} />

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import History from 'lucide-react-native/icons/history';
 import Route from 'lucide-react-native/icons/route';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -16,6 +17,7 @@ export function RidesScreen(): ReactNode {
   const go = useGo();
   const signedIn = useHasAccess('rider');
   const tiles = [
+    { icon: CalendarDays, label: t('groupRides.title'), onPress: () => go.navigate('GroupRides') },
     { icon: Route, label: t('rides.routes.title'), onPress: () => go.navigate('RidingRoutes') },
     { icon: Trophy, label: t('rides.board.title'), onPress: () => go.navigate('Leaderboard') },
     {

@@ -1,5 +1,6 @@
 import type { AccountsRoutes } from './accounts';
 import type { CatalogueRoutes } from './catalogue';
+import type { CommunityRoutes } from './community';
 import type { HomeRoutes } from './home';
 import type { StaffRoutes } from './staff';
 import type { ArticlesRoutes } from './articles';
@@ -15,6 +16,7 @@ import type { MerchantsRoutes } from './merchants';
 /** Every route and its params. A route with a link takes only strings, since a path holds no more. */
 export type Routes = HomeRoutes &
   CatalogueRoutes &
+  CommunityRoutes &
   AccountsRoutes &
   ArticlesRoutes &
   LicenceRoutes &

@@ -1,5 +1,6 @@
 import { accountsRows } from './accounts';
 import { catalogueRows } from './catalogue';
+import { communityRows } from './community';
 import { staffRows } from './staff';
 import { articlesRows } from './articles';
 import { licenceRows } from './licence';
@@ -14,6 +15,7 @@ export const ROWS = [
   // One list per area.
   ...catalogueRows,
   ...accountsRows,
+  ...communityRows,
   ...staffRows,
   ...articlesRows,
   ...licenceRows,

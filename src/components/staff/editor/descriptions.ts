@@ -1,6 +1,7 @@
 import type { EntryKind } from '../../../../domain/staff/editing';
 import { article } from './articles';
 import { brand, model } from './catalogue';
+import { circle } from './community';
 import type { EntryDescription } from './description';
 import { lesson, question, tip } from './licence';
 import { route } from './rides';
@@ -15,4 +16,5 @@ export const DESCRIPTIONS: Record<EntryKind, EntryDescription> = {
   lesson,
   route,
   product,
+  circle,
 };
