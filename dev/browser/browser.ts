@@ -39,13 +39,13 @@ export async function drawn(page: Page): Promise<void> {
 
 /** Also waits for late sections, fonts and pictures. */
 export async function settled(page: Page): Promise<void> {
-  for (
-    let before = '', now = ' ';
-    now !== before;
-    [before, now] = [now, await page.locator('#root').innerText()]
-  ) {
+  let words: string | undefined;
+  for (let before; words === undefined || words !== before;) {
+    before = words;
+    await page.waitForTimeout(before === undefined ? 0 : 500);
     await drawn(page);
-    await page.waitForTimeout(300);
+    // Digits are left out, since a running clock never settles.
+    words = (await page.locator('#root').innerText()).replace(/\d/g, '');
   }
   await page.evaluate(() =>
     Promise.allSettled([

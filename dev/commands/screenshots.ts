@@ -12,6 +12,8 @@ import { main } from '../stack/processes';
 
 const README_SHEETS: Record<string, [Language, ...names: string[]]> = {
   choose: ['zh', 'Home', 'Model', 'Compare', 'Calculator'],
+  trade: ['en', 'Market', 'Trade', 'Shop', 'Quotes'],
+  ride: ['en', 'Ride', 'Circles', 'GroupRide', 'Licence'],
 };
 
 main(async () => {

@@ -45,7 +45,8 @@ export function browserPlatform(): Platform {
     dial: phone => Promise.resolve(showToast(`A phone would now dial ${phone}`)),
     openInMaps: (_, name) =>
       Promise.resolve(showToast(`A phone would now show ${name} in its maps app`)),
-    PaymentSheet: sandboxSheet(ports),
+    // A journey sets this key to see the app as it ships, with no provider.
+    PaymentSheet: localStorage.getItem('dev/noPayments') ? undefined : sandboxSheet(ports),
     share: ({ url }) => Promise.resolve(showToast(`A phone would now share ${url}`)),
     openSettings: () => Promise.resolve(showToast('A phone would now open its settings')),
   };

@@ -62,7 +62,6 @@ export const modelContentSchema = z.object({
   soundUrls: z.array(mediaUrlSchema).max(MAX_MODEL_SOUNDS),
   soundNote: bilingualField(0, 60),
 });
-export type ModelContent = z.output<typeof modelContentSchema>;
 
 export const UNKNOWN_SPECS = Object.fromEntries(
   Object.keys(modelContentSchema.shape.specs.shape).map(key => [key, null]),

@@ -17,7 +17,6 @@ const typed = {
 };
 
 export const tipContentSchema = z.object({ ...typed, text: bilingualField(1, 600) });
-export type TipContent = z.output<typeof tipContentSchema>;
 
 export const lessonContentSchema = z.object({
   ...typed,

@@ -91,6 +91,7 @@ export const LISTING_TABLE: StateTable<Listing> = {
       to: 'pending_review',
       when: unheld,
     },
+    { from: ['pending_review', 'live'], action: 'withdraw', who: ['system'], to: 'withdrawn' },
     { from: ['live'], action: 'cutPrice', who: ['seller'], to: 'live', when: unheld },
     {
       from: ['withdrawn'],

@@ -10,6 +10,7 @@ import {
 } from './support/editing';
 import { startEmptyStack } from './support/emptyStack';
 import { expect, test as journey } from './support/journey';
+import { enterProduct } from './support/shop';
 
 const test = journey.extend({
   stack: [
@@ -30,6 +31,13 @@ const EMPTY_SECTIONS = {
   '/electric': 'No models here yet',
   '/ranking': 'No model has been viewed yet',
   '/market': 'No bikes for sale yet',
+  '/gear': 'No gear here yet',
+  '/dealers': 'No dealers here yet',
+  '/repair': 'No repair shops here yet',
+  '/schools': 'No riding schools here yet',
+  '/rental': 'Nothing is available',
+  '/circles': 'No posts yet',
+  '/group-rides': 'No coming rides',
   '/articles': 'No articles yet',
   '/licence/tips': 'No tips yet',
   '/licence/lessons': 'No lessons yet',
@@ -71,6 +79,7 @@ test('@staff the first staff member fills an empty Hairpin, and a rider finds it
   await enterModel(staff, '远山', '400R');
   await enterArticle(staff, 'Riding the 400R', 'Published');
   await enterRoute(staff, 'Summit loop');
+  await enterProduct(staff, 'Apex helmet');
   await enterQuestion(staff, 'Which side?');
   await enterTip(staff, 'Eyes up');
 
@@ -88,6 +97,9 @@ test('@staff the first staff member fills an empty Hairpin, and a rider finds it
   await rider.open('/');
   await rider.find('link', /Riding the 400R/).click();
   await rider.sees('First ride');
+  await rider.open('/gear');
+  await rider.tap(/Apex helmet/);
+  await rider.sees('GB 811-2022');
   await rider.open('/routes');
   await rider.tap(/Summit loop/);
   await rider.sees('The summit');

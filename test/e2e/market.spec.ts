@@ -54,7 +54,7 @@ test.describe('@market', () => {
   test('a saved search tells of a new match, reopens and is removed', async ({ phone }) => {
     const rider = await backEnd.newRider();
     await phone.signIn(rider, '/market');
-    await phone.tap('City');
+    await phone.tap('All cities');
     await phone.fill({ 'City or province': '拉萨' });
     await phone.choose(/./, 'radio');
     await phone.tap('Save search');

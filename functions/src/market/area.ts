@@ -6,6 +6,7 @@ import { checkNoMoneyHeld, eraseTrades } from './erasure';
 import { escrowPayable, escrowProcess, remindBuyers } from './escrow';
 import { startEscrowHandler } from './holds';
 import { listingHandlers } from './listings';
+import { withdrawListingsOf } from './suspension';
 import { chatWithSellerHandler } from './threads';
 import { announceListing, saveSearchHandler } from './watching';
 
@@ -34,6 +35,7 @@ export const marketArea: Area = {
     { collection: 'escrowOrders', field: 'photoUrl', holds: 'one' },
     { collection: 'escrowOrders', field: 'evidenceUrls', holds: 'many' },
   ],
+  onSuspension: withdrawListingsOf,
   checkErasable: checkNoMoneyHeld,
   erase: eraseTrades,
 };

@@ -6,9 +6,8 @@ import { useCity } from '../../hooks/accounts/usePreferences';
 import { useCircles, useGroupHits } from '../../hooks/community/useCircles';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
-import { Chip, Column, Inline, PagedList, Rail, SearchBox } from '../ui';
+import { Chip, CityChip, Column, Inline, PagedList, Rail, SearchBox } from '../ui';
 import { CircleRow } from './CircleRow';
-import { CityChip } from './CityChip';
 
 const SKELETON = [80, 80, 80, 80];
 
@@ -62,7 +61,7 @@ export function GroupDirectory(): ReactNode {
           <SearchBox label={t('community.groups.search')} value={query} onChange={setQuery} />
           {!searching && (
             <Inline spread wrap>
-              <CityChip value={city} onChange={setCity} />
+              <CityChip value={city} onChange={setCity} onClear={() => setCity(undefined)} />
               <Chip icon={Plus} {...start} />
             </Inline>
           )}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { brandRanges } from '../../../domain/catalogue/catalogue';
 import type { Bounds } from '../../../domain/core/figures';
 import { nameIn } from '../../../domain/core/language';
@@ -7,11 +7,10 @@ import {
   type ListingFilters,
   type ListingMeasure,
 } from '../../../domain/market/browsing';
-import { cityName } from '../../../domain/places/cities';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useLocale } from '../../hooks/useLocale';
 import { MEASURE_TEXT } from '../../utils/listingText';
-import { BoundsFilter, Chip, CitySheet, OptionsFilter, Rail } from '../ui';
+import { BoundsFilter, CityChip, OptionsFilter, Rail } from '../ui';
 
 const PRESETS: Record<ListingMeasure, Bounds[]> = {
   price: [
@@ -32,16 +31,14 @@ export interface ListingChipsProps {
 
 export function ListingChips({ filters, onChange }: ListingChipsProps): ReactNode {
   const { t, language } = useLocale();
-  const [choosingCity, setChoosingCity] = useState(false);
   const catalogue = useCatalogue().data;
   const brands = catalogue ? brandRanges(catalogue, 'all', language) : [];
   return (
     <Rail>
-      <Chip
-        opens
-        active={!!filters.city}
-        label={filters.city ? cityName(language, filters.city) : t('common.city')}
-        onPress={() => setChoosingCity(true)}
+      <CityChip
+        value={filters.city}
+        onChange={city => onChange({ city })}
+        onClear={() => onChange({ city: undefined })}
       />
       <OptionsFilter
         title={t('market.brand')}
@@ -59,14 +56,6 @@ export function ListingChips({ filters, onChange }: ListingChipsProps): ReactNod
           onChange={bounds => onChange({ [measure]: bounds })}
         />
       ))}
-      {choosingCity && (
-        <CitySheet
-          value={filters.city}
-          onChange={city => onChange({ city })}
-          onClear={() => onChange({ city: undefined })}
-          onClose={() => setChoosingCity(false)}
-        />
-      )}
     </Rail>
   );
 }

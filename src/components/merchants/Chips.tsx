@@ -7,37 +7,12 @@ import {
   startWindow,
   type Period,
 } from '../../../domain/merchants/schedule';
-import { cityName } from '../../../domain/places/cities';
 import { useBrandOptions, type Vicinity } from '../../hooks/merchants/useDirectory';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import { showTime } from '../../utils/dates';
-import { Chip, ChoiceSheet, CitySheet } from '../ui';
+import { Chip, ChoiceSheet, CityChip } from '../ui';
 import { CalendarSheet } from '../ui/sheets/CalendarSheet';
-
-export function CityChip({
-  city,
-  onChange,
-}: {
-  city: string | null;
-  onChange: (city: string) => void;
-}): ReactNode {
-  const { t, language } = useLocale();
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        opens
-        active={city !== null}
-        label={city ? cityName(language, city) : t('common.city')}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <CitySheet value={city ?? undefined} onChange={onChange} onClose={() => setOpen(false)} />
-      )}
-    </>
-  );
-}
 
 export function VicinityChips({
   vicinity: { where, city, choose },
@@ -57,7 +32,7 @@ export function VicinityChips({
         label={t('merchants.nearby')}
         onPress={lookAround}
       />
-      <CityChip city={city} onChange={choose} />
+      <CityChip value={city ?? undefined} onChange={choose} />
     </>
   );
 }

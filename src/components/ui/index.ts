@@ -2,6 +2,7 @@ export { Button } from './Button';
 export { Chip } from './Chip';
 export { FactCards, FactLines, type Fact } from './Facts';
 export { BoundsFilter } from './filters/BoundsFilter';
+export { CityChip } from './filters/CityChip';
 export { OptionsFilter } from './filters/OptionsFilter';
 export { SortChip } from './filters/SortChip';
 export { AmountField } from './form/AmountField';

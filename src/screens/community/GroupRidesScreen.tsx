@@ -4,9 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { planWindow } from '../../../domain/community/ridePlan';
 import { MINUTE, startOfDay } from '../../../domain/core/time';
-import { CityChip } from '../../components/community/CityChip';
 import { ComingRides } from '../../components/community/ComingRides';
-import { Button, Chip, IconButton, Rail, Screen } from '../../components/ui';
+import { Button, Chip, CityChip, IconButton, Rail, Screen } from '../../components/ui';
 import { CalendarSheet } from '../../components/ui/sheets/CalendarSheet';
 import { useCity } from '../../hooks/accounts/usePreferences';
 import { useGo } from '../../hooks/useGo';
@@ -35,7 +34,11 @@ export function GroupRidesScreen(): ReactNode {
       }
       toolbar={
         <Rail>
-          <CityChip value={city} onChange={chosen => setFilter({ day, city: chosen })} />
+          <CityChip
+            value={city}
+            onChange={chosen => setFilter({ day, city: chosen })}
+            onClear={() => setFilter({ day, city: undefined })}
+          />
           <Chip
             opens
             active={!!day}

@@ -1,10 +1,10 @@
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useState, type ReactNode } from 'react';
 import { daysOf, rentalPeriod } from '../../../domain/merchants/schedule';
-import { CityChip, PeriodChips } from '../../components/merchants/Chips';
+import { PeriodChips } from '../../components/merchants/Chips';
 import { OfferRow } from '../../components/merchants/OfferRow';
 import { MERCHANT_ICONS } from '../../components/merchants/views';
-import { IconButton, Inline, PagedList, Screen } from '../../components/ui';
+import { CityChip, IconButton, Inline, PagedList, Screen } from '../../components/ui';
 import { chooseCity, useCity } from '../../hooks/accounts/usePreferences';
 import { useFreeVehicles, useOpenOffer } from '../../hooks/merchants/useDirectory';
 import { useGo } from '../../hooks/useGo';
@@ -28,7 +28,7 @@ export function RentalScreen(): ReactNode {
       actions={<IconButton icon={MapPinned} {...firms} />}
       toolbar={
         <Inline wrap>
-          <CityChip city={city} onChange={chooseCity} />
+          <CityChip value={city} onChange={chooseCity} />
           <PeriodChips period={period} onChange={setPeriod} />
         </Inline>
       }

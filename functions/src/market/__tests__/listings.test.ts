@@ -2,6 +2,7 @@ import { saveSearch } from '../../../../domain/market/browsing';
 import { cutPrice, saveListing } from '../../../../domain/market/selling';
 import { marketMakers } from '../../../../test/support/market';
 import { outcome, useTestServer } from '../../../../test/support/server';
+import { setSuspension } from '../../accounts/users';
 import { announceListing } from '../watching';
 
 const kit = useTestServer();
@@ -154,4 +155,13 @@ test('a rider keeps at most ten searches, and saving one again is quiet', async 
   const search = max => outcome(call(rider, saveSearch, { price: { max } }));
   for (let max = 1; max <= 10; max++) await search(max);
   expect([await search(10), await search(11)]).toEqual(['accepted', 'savedSearchesFull']);
+});
+
+test('a suspended seller’s listings are withdrawn, and can be relisted afterwards', async () => {
+  const listing = await market.newListing();
+  await setSuspension(server, listing.seller.uid, 'Fraud');
+  expect(await statusOf(listing)).toBe('withdrawn');
+  await setSuspension(server, listing.seller.uid, null);
+  await market.stepListing(listing.seller, listing.id, 'relist');
+  expect(await statusOf(listing)).toBe('live');
 });
