@@ -42,7 +42,7 @@ const FIREBASE = {
 };
 const REACT = { regex: '^(react|react-native)$', message: 'This layer knows no React.' };
 const BARRELS = {
-  regex: '^(lucide-react-native|es-toolkit)$',
+  regex: '^(lucide-react-native|es-toolkit(/[a-z]+)?)$',
   allowTypeImports: true,
   message: 'Import from a subpath: Metro bundles the whole barrel.',
 };

@@ -8,8 +8,8 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { Mutex } from 'es-toolkit/promise';
-import { escape } from 'es-toolkit/string';
+import { Mutex } from 'es-toolkit/promise/mutex';
+import { escape } from 'es-toolkit/string/escape';
 import { Platform } from 'react-native';
 import type { Alerts, LocalAlert, TimedAlert } from '../src/types/platform';
 

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { Refusal, type RefusalBody } from '../domain/core/errors';
 import { SECOND } from '../domain/core/time';
 import {

@@ -55,6 +55,7 @@ export async function photograph(
       await makeVisit(page, visit, language);
       if (whole) await stretch(page);
       pictures.set(name, await page.screenshot());
+      await page.goto('about:blank');
       await page.close();
     }
     await context.close();

@@ -1,4 +1,5 @@
-import { sampleSize, shuffle } from 'es-toolkit/array';
+import { sampleSize } from 'es-toolkit/array/sampleSize';
+import { shuffle } from 'es-toolkit/array/shuffle';
 import { z } from 'zod';
 import { contract } from '../core/contract';
 import { idSchema, timeSchema } from '../core/documents';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { z } from 'zod';
 import { dayOf, HOUR, startOfDay } from '../core/time';
 import { because } from '../input/fields';

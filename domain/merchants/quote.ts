@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { addDays, dayOf } from '../core/time';
 import { amountField, because, textField } from '../input/fields';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { z } from 'zod';
 import { Refusal } from '../core/errors';
 import { addDays, DAY, dayOf, HOUR, MINUTE, startOfDay } from '../core/time';

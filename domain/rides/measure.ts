@@ -1,4 +1,5 @@
-import { meanBy, sumBy } from 'es-toolkit/math';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { HOUR, SECOND } from '../core/time';
 import type { Point } from '../places/geo';
 import {

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { HOUR, MINUTE } from '../core/time';
 import type { Point } from '../places/geo';

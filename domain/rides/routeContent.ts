@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { filter, parse } from 'txml/txml';
 import { z } from 'zod';
 import { idSchema } from '../core/documents';

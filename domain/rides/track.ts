@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { contract } from '../core/contract';
 import { idSchema, timeSchema } from '../core/documents';

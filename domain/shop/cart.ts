@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { idSchema } from '../core/documents';
 import { bilingualSchema } from '../core/language';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { idSchema, timeSchema } from '../core/documents';
 import type { Bilingual } from '../core/language';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import type { Language } from '../../domain/core/language';

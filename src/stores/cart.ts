@@ -1,4 +1,4 @@
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { Refusal } from '../../domain/core/errors';

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import { isRefusal, Refusal } from '../../domain/core/errors';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { DAY, dayOf, HOUR, MINUTE } from '../../domain/core/time';
 import { i18n } from '../locales/i18n';
 

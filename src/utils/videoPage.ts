@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 import { colors } from '../constants/theme';
 
 /** A page that plays one video, may load nothing else, and posts a message if the video fails. */

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { planWindow, type ridePlanSchema } from '../../../domain/community/ridePlan';

@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit/math';
+import { meanBy } from 'es-toolkit/math/meanBy';
 import { Fragment, type ReactNode } from 'react';
 import Svg, { Circle, Line, Text } from 'react-native-svg';
 import { groupDigits } from '../../../domain/core/figures';

@@ -1,4 +1,5 @@
-import { difference, xor } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { xor } from 'es-toolkit/array/xor';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Store from 'lucide-react-native/icons/store';

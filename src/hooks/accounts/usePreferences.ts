@@ -1,5 +1,5 @@
-import { xor } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
+import { xor } from 'es-toolkit/array/xor';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Preferences } from '../../../domain/accounts/profile';

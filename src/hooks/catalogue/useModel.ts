@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useMemo } from 'react';
 import type { Model } from '../../../domain/catalogue/model';
 import type { ModelCard, RankingPeriod } from '../../../domain/catalogue/published';

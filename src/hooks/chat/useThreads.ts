@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { noop } from 'es-toolkit/function';
-import { sumBy } from 'es-toolkit/math';
+import { noop } from 'es-toolkit/function/noop';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { unreadIn, type Thread } from '../../../domain/chat/thread';
 import {

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 import type { Cursor, Page } from '../../services/firebase/read';
 import { checkOnline } from '../../stores/connection';

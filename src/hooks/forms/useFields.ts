@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { randomUUID } from 'expo-crypto';
 import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { RouteContext } from '../../context/route';
 import { draftsStore, dropDraft, saveDraft } from '../../stores/drafts';
-import { issueText } from '../../utils/errorText';
 import { useOwner } from '../accounts/useSession';
+import { schemaResolver } from './schemaResolver';
 
 export interface FieldsOptions<Typed extends FieldValues, Values> {
   schema: z.ZodType<Values, Typed>;
@@ -38,7 +37,7 @@ export function useFields<Typed extends FieldValues, Values>({
 
   const fields = useForm<Typed, unknown, Values>({
     mode: 'onChange',
-    resolver: zodResolver(schema, { error: issueText }),
+    resolver: schemaResolver(schema),
     defaultValues: { ...initial, ...kept?.values } as DefaultValues<Typed>,
   });
 

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import type { Control, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { mediaUrlsIn } from '../../../domain/media/media';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect } from 'react';
 import type { Notice } from '../../../domain/inbox/notice';
 import { markRead, readNotices, unreadFeed, type Unread } from '../../services/inbox/notices';

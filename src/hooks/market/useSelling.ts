@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { useMemo } from 'react';
 import { yuan } from '../../../domain/core/figures';
 import { HOUR } from '../../../domain/core/time';

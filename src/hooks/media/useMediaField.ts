@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { HOUSE, mediaUrlsIn, type Visibility } from '../../../domain/media/media';

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { MINUTE, SECOND } from '../../../domain/core/time';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { DAY, dayOf } from '../../../domain/core/time';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useStore } from 'zustand';
 import type { Product } from '../../../domain/shop/product';
 import { readProducts } from '../../services/shop/products';

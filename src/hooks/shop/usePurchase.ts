@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { useState } from 'react';
 import { MAX_QTY } from '../../../domain/shop/cart';
 import type { Product, Size } from '../../../domain/shop/product';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 import { ESCROW_TABLE, type EscrowOrder } from '../../../domain/market/escrow';
 import { Checklist } from '../../components/market/Checklist';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 import { returnsCloseAt, type GearOrder } from '../../../domain/shop/order';
 import { PayButton } from '../../components/payments/PayButton';

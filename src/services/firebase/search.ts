@@ -1,4 +1,5 @@
-import { orderBy, uniqBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
 import { readList, type Selection } from './read';
 

@@ -23,22 +23,31 @@ export const backEnd = {
     (await control(ports)).outbox.filter(message => message.to === address),
 };
 
+async function switchOff(phones: Phone[], { status }) {
+  const errors = phones.flatMap(phone => phone.undeclaredErrors());
+  // Unloading ends a page's listeners, which the emulator would otherwise go on serving.
+  if (status === 'passed') await Promise.allSettled(phones.map(phone => phone.open('about:blank')));
+  expect(errors).toEqual([]);
+}
+
 export const test = base.extend<{ phone: Phone; newPhone: () => Promise<Phone> }>({
-  async phone({ page }, use) {
+  async phone({ page }, use, testInfo) {
     const phone = new Phone(page);
+    // This waits until the emulator answers.
+    await server.db.doc('catalogue/manifest').get();
     await use(phone);
-    expect(phone.undeclaredErrors()).toEqual([]);
+    await switchOff([phone], testInfo);
   },
 
-  async newPhone({ browser, baseURL }, use) {
+  async newPhone({ browser, baseURL }, use, testInfo) {
     const phones: Phone[] = [];
     await use(async () => {
       phones.push(new Phone(await browser.newPage({ ...contextOptions(), baseURL })));
       return phones.at(-1);
     });
-    const errors = phones.flatMap(phone => phone.undeclaredErrors());
-    await Promise.all(phones.map(phone => phone.page.close()));
-    expect(errors).toEqual([]);
+    await switchOff(phones, testInfo).finally(() =>
+      Promise.all(phones.map(phone => phone.page.close())),
+    );
   },
 });
 

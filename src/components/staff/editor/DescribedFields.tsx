@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { get, useFieldArray, useFormState, type FieldError } from 'react-hook-form';
+import { useFieldArray, useFormState } from 'react-hook-form';
 import { useLocale } from '../../../hooks/useLocale';
 import { FileField } from '../../media/FileField';
 import { PhotoField } from '../../media/PhotoField';
@@ -33,7 +33,7 @@ function ListField({
 }: EntryFieldProps & ListDescription): ReactNode {
   const { t } = useLocale();
   const { fields: items, append, remove } = useFieldArray({ control, name });
-  const error = get(useFormState({ control, name }).errors, name) as FieldError | undefined;
+  const { error } = control.getFieldState(name, useFormState({ control, name }));
   return (
     <FieldFrame label={label} hint={hint} error={error?.root?.message ?? error?.message}>
       {items.map((item, index) => {

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { TFunction } from 'i18next';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Tag from 'lucide-react-native/icons/tag';

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
 import { Chip } from '../Chip';
 import { Inline } from '../Stack';
