@@ -1,4 +1,9 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  Query,
+  QueryDocumentSnapshot,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 
 const PAGE = 200;
 
@@ -40,10 +45,18 @@ export async function forEachDoc(
   throwAny(failures);
 }
 
-export async function deleteAll(query: Query): Promise<void> {
+/** Writes to every match, a page to a commit. */
+export async function writeEach(
+  query: Query,
+  write: (batch: WriteBatch, ref: DocumentReference) => void,
+): Promise<void> {
   for await (const page of pagesOf(query)) {
     const batch = query.firestore.batch();
-    page.forEach(doc => batch.delete(doc.ref));
+    page.forEach(doc => write(batch, doc.ref));
     await batch.commit();
   }
+}
+
+export function deleteAll(query: Query): Promise<void> {
+  return writeEach(query, (batch, ref) => batch.delete(ref));
 }

@@ -1,7 +1,7 @@
 import { markNoticesRead } from '../../../domain/inbox/notice';
 import { handle } from '../core/calls';
 import type { Area } from '../core/server';
-import { deleteAll, forEachDoc } from '../core/walk';
+import { deleteAll, writeEach } from '../core/walk';
 import { deliverNotices } from './delivery';
 
 export const inboxArea: Area = {
@@ -12,7 +12,7 @@ export const inboxArea: Area = {
         .where('userId', '==', rider.uid)
         .where('read', '==', false);
       const seen = unread.where('createdAt', '<=', new Date(upTo)).orderBy('createdAt', 'desc');
-      return forEachDoc(seen, notice => notice.ref.update({ read: true }));
+      return writeEach(seen, (batch, ref) => batch.update(ref, { read: true }));
     }),
   ],
   jobs: [{ name: 'deliverNotices', every: 'minute', run: deliverNotices }],
