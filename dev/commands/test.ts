@@ -20,23 +20,36 @@ const serverTests = (): Promise<void> =>
 const journeys = (): Promise<void> =>
   step('Browser journeys', () => runTool('playwright', ['test', ...args]));
 
+const script = (name: string, ...rest: string[]): Promise<void> =>
+  runTool('npm', ['run', '--silent', name, '--', ...rest]);
+
+/** The Firestore emulator slows down with every page that it has served, so each batch starts its own. */
+async function journeysInBatches(): Promise<void> {
+  for (const choice of ['--grep-invert', '--grep'])
+    for (const shard of ['1/2', '2/2'])
+      await script('test:e2e', choice, '@screens', '--shard', shard);
+}
+
+async function onEmulators(work: () => Promise<void>): Promise<void> {
+  movePorts(10_000);
+  await checkPrerequisites();
+  await work();
+  await step('Indexes', () => checkIndexes());
+}
+
 async function everything(): Promise<void> {
   chromiumPath();
   await step('Format', () => runTool('prettier', ['--check', '--log-level', 'warn', '.']));
-  await step('Lint', () => runTool('npm', ['run', '--silent', 'lint']));
+  await step('Lint', () => script('lint'));
   await step('Types', () => runTool('tsc', []));
   await step('Unused code', () => runTool('knip', []));
-  await step('Unit tests', () => runTool('npm', ['run', '--silent', 'test:unit']));
-  await startDemoStack();
-  await serverTests();
-  await journeys();
+  await step('Unit tests', () => script('test:unit'));
+  await script('test:server');
+  await journeysInBatches();
 }
 
-main(async () => {
-  movePorts(10_000);
-  await checkPrerequisites();
-  if (part === 'server') await startEmulators().then(serverTests);
-  else if (part === 'e2e') await startDemoStack().then(journeys);
-  else await everything();
-  await step('Indexes', () => checkIndexes());
+main(() => {
+  if (part === 'server') return onEmulators(() => startEmulators().then(serverTests));
+  if (part !== 'e2e') return everything();
+  return args.length > 0 ? onEmulators(() => startDemoStack().then(journeys)) : journeysInBatches();
 });
