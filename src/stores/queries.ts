@@ -2,7 +2,7 @@ import {
   experimental_createQueryPersister as createPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { isRefusal } from '../../domain/core/errors';
 import { DAY, MINUTE, SECOND } from '../../domain/core/time';
 import { cappedShelf } from '../services/device/cappedShelf';
@@ -48,6 +48,16 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Loads everything under a key again. Invalidating only joins a first load, which may predate the change, so those run once more. */
+export async function reloadQueries(queryKey: QueryKey): Promise<void> {
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(query => query.state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ predicate: query => firstLoads.includes(query) });
+}
 
 export async function forgetQueriesOf(uid: string): Promise<void> {
   queryClient.removeQueries({ predicate: query => query.queryHash.includes(`"${uid}"`) });

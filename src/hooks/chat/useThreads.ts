@@ -11,7 +11,7 @@ import {
   unreadThreadsFeed,
   type Conversation,
 } from '../../services/chat/threads';
-import { queryClient } from '../../stores/queries';
+import { reloadQueries } from '../../stores/queries';
 import { useHasAccess, useOwner } from '../accounts/useSession';
 import { useCutOff } from '../data/useConnection';
 import { useLive } from '../data/useLive';
@@ -35,7 +35,7 @@ export function useUnreadMessages(): number {
 function useListFollows(sign: unknown): void {
   const seen = useRef(sign);
   useEffect(() => {
-    if (seen.current !== sign) void queryClient.invalidateQueries({ queryKey: CONVERSATIONS });
+    if (seen.current !== sign) void reloadQueries(CONVERSATIONS);
     seen.current = sign;
   }, [sign]);
 }

@@ -21,7 +21,7 @@ import {
   type CircleFilter,
 } from '../../services/community/circles';
 import { showToast } from '../../stores/overlays';
-import { queryClient } from '../../stores/queries';
+import { queryClient, reloadQueries } from '../../stores/queries';
 import { useCity } from '../accounts/usePreferences';
 import { useAsRider, useHasAccess, useOwner } from '../accounts/useSession';
 import { useAction, type Action } from '../data/useAction';
@@ -122,7 +122,7 @@ export function useMembership(circleId: string): { joined: boolean; toggle: () =
   ];
   const save = async (uid: string): Promise<void> => {
     await setMembership(circleId, uid, !joined);
-    void queryClient.invalidateQueries({ queryKey: ['members', circleId] });
+    void reloadQueries(['members', circleId]);
   };
   return {
     joined,

@@ -2,7 +2,7 @@ import { useMutation, type QueryKey } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { checkOnline } from '../../stores/connection';
 import { showToast } from '../../stores/overlays';
-import { queryClient } from '../../stores/queries';
+import { reloadQueries } from '../../stores/queries';
 import { errorText } from '../../utils/errorText';
 
 export interface ActionOptions<Input, Result> {
@@ -42,7 +42,7 @@ export function useAction<Input = void, Result = void>({
     // A refusal often means that the screen is out of date, and a lost answer may hide a success.
     onSettled: () => {
       running.current = false;
-      refresh.forEach(queryKey => void queryClient.invalidateQueries({ queryKey }));
+      refresh.forEach(queryKey => void reloadQueries(queryKey));
     },
   });
 

@@ -7,7 +7,7 @@ import { deadlineOf, type AnswerSheet } from '../../../domain/licence/exam';
 import { i18n } from '../../locales/i18n';
 import { sendAnswerSheet } from '../../services/licence/licence';
 import { showToast } from '../../stores/overlays';
-import { queryClient } from '../../stores/queries';
+import { reloadQueries } from '../../stores/queries';
 import { adoptGuestStudy, dropUnsent, studyStore, submitExam } from '../../stores/study';
 
 const RESEND_MS = 30 * SECOND;
@@ -39,7 +39,7 @@ async function deliver(uid: string, sheet: AnswerSheet): Promise<void> {
     showToast(i18n.t('licence.result.unmarkable'), 'bad');
   }
   dropUnsent(uid, sheet.examId);
-  await queryClient.invalidateQueries({ queryKey: ['mockExams'] });
+  await reloadQueries(['mockExams']);
 }
 
 /** Sends finished exams to the rider's history, oldest first, until each is confirmed. */

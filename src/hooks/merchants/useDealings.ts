@@ -12,7 +12,7 @@ import {
   readOwnEnquiries,
   readReceived,
 } from '../../services/merchants/dealings';
-import { queryClient } from '../../stores/queries';
+import { reloadQueries } from '../../stores/queries';
 import { useOwner } from '../accounts/useSession';
 import { useLive } from '../data/useLive';
 import { useLoad, type Loadable } from '../data/useLoad';
@@ -46,7 +46,7 @@ export function useReceived(merchant: Merchant, stage: Stage): Paged<Enquiry | B
     staleTime: 0,
     load: after => readReceived(merchant, stage, after),
   });
-  return { ...items, reload: () => queryClient.invalidateQueries({ queryKey: ['dealings'] }) };
+  return { ...items, reload: () => reloadQueries(['dealings']) };
 }
 
 export function useReceivedCount(merchant: Merchant, stage: Stage): number {

@@ -1,5 +1,5 @@
 import { readQueueCounts, readWaiting, type Waiting } from '../../services/queue/queue';
-import { queryClient } from '../../stores/queries';
+import { reloadQueries } from '../../stores/queries';
 import { useLoad } from '../data/useLoad';
 import { usePages, type Paged } from '../data/usePages';
 
@@ -17,5 +17,5 @@ export function useWaiting<Item extends { id: string }>(queue: Waiting<Item>): P
     staleTime: 0,
     load: after => readWaiting(queue, after),
   });
-  return { ...items, reload: () => queryClient.invalidateQueries({ queryKey: ['queue'] }) };
+  return { ...items, reload: () => reloadQueries(['queue']) };
 }

@@ -18,9 +18,8 @@ function unsentRide(uid: string, rideId: string): UnsentRide | undefined {
 
 /** Resolves once the list of rides is fresh. */
 function refreshTotals(): Promise<void> {
-  for (const name of ['standings', 'leaderboard', 'profile'])
-    void queryClient.invalidateQueries({ queryKey: [name] });
-  return queryClient.invalidateQueries({ queryKey: ['rides'] });
+  for (const name of ['standings', 'leaderboard', 'profile']) void reloadQueries([name]);
+  return reloadQueries(['rides']);
 }
 
 /** The phone lets go of a ride only once the server has said that it has it. */
