@@ -6,6 +6,9 @@ import { backEnd, expect, test } from './support/journey';
 import { market, say } from './support/market';
 
 test.describe('@market', () => {
+  // In order, because the emulator runs triggers in turn and the last journey queues seventy.
+  test.describe.configure({ mode: 'default' });
+
   test('filters combine, the sort holds, and a listing shares its own link', async ({ phone }) => {
     await phone.open('/');
     await phone.tap('Used');
