@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { colors, space, TOUCH } from '../../constants/theme';
 import { CountBadge } from './Pill';
 import { Rail } from './Rail';
@@ -19,9 +19,20 @@ export interface TabsProps<Value> {
 }
 
 export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<Value>): ReactNode {
+  const rail = useRef<ScrollView>(null);
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const current = tabs.findIndex(tab => tab.value === value);
+  const start = tabs
+    .filter((_, index) => index < current)
+    .reduce((sum, tab) => sum + (widths[tab.value] ?? 0) + space.lg, 0);
+  // Keeps the current tab in view, with enough of the one before it to tap.
+  useEffect(() => {
+    rail.current?.scrollTo({ x: Math.max(0, start - 2 * TOUCH) });
+  }, [start]);
+
   return (
     <View style={styles.bar}>
-      <Rail>
+      <Rail ref={rail}>
         <Inline role="tablist" gap="lg">
           {tabs.map(tab => (
             <Tap
@@ -29,6 +40,9 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<
               role="tab"
               aria-selected={tab.value === value}
               onPress={() => onChange(tab.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setWidths(known => ({ ...known, [tab.value]: layout.width }))
+              }
               style={[styles.tab, tab.value === value && styles.current]}
             >
               <Txt kind="label" ink={tab.value === value ? 'text' : 'soft'}>
