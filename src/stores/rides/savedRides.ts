@@ -5,7 +5,7 @@ import type { UnsentRide } from '../../services/rides/logbook';
 import { readTrack, removeTrack, sendTrack } from '../../services/rides/tracks';
 import { createQueue } from '../../utils/inTurn';
 import { checkOnline } from '../connection';
-import { forgetQueriesOf, queryClient } from '../queries';
+import { forgetQueriesOf, reloadQueries } from '../queries';
 import { recorder } from './recorder';
 
 // Uploads and deletions take turns, so that a ride cannot arrive after it was deleted.
