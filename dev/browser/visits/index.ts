@@ -19,6 +19,23 @@ import { licenceVisits } from './licence';
 import { shopVisits } from './shop';
 import { merchantsVisits } from './merchants';
 
+export const AREA_VISITS = {
+  catalogue: catalogueVisits,
+  accounts: accountsVisits,
+  community: communityVisits,
+  staff: staffVisits,
+  articles: articlesVisits,
+  licence: licenceVisits,
+  rides: ridesVisits,
+  market: marketVisits,
+  shop: shopVisits,
+  merchants: merchantsVisits,
+  chat: chatVisits,
+  payments: paymentsVisits,
+  queue: queueVisits,
+};
+
+/** Its type fails when a route has no visit. */
 const visits: Visits<Routes> = {
   ...catalogueVisits,
   ...accountsVisits,
