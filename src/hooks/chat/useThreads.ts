@@ -5,6 +5,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { unreadIn, type Thread } from '../../../domain/chat/thread';
 import {
+  latestThreadFeed,
   readConversations,
   sendReadMark,
   threadFeed,
@@ -43,7 +44,15 @@ function useListFollows(sign: unknown): void {
 export function useConversations(): Paged<Conversation> {
   const uid = useOwner();
   useListFollows(useUnreadMessages());
-  return usePages({ key: CONVERSATIONS, load: after => readConversations(uid, after) });
+  const pages = usePages({ key: CONVERSATIONS, load: after => readConversations(uid, after) });
+  // The server notes a message a moment after it is sent, by when its sender may be back on this list.
+  const latestAt =
+    useLive({ key: ['latestThread'], feed: latestThreadFeed(uid) }).data?.[0]?.lastAt ?? 0;
+  const behind = pages.data !== undefined && latestAt > (pages.data[0]?.lastAt ?? 0);
+  useEffect(() => {
+    if (behind) void reloadQueries(CONVERSATIONS);
+  }, [behind, latestAt]);
+  return pages;
 }
 
 export function useThread(id: string): Loadable<Thread> {

@@ -3,7 +3,7 @@ import { markThreadRead, threadSchema, type Thread } from '../../../domain/chat/
 import { withAuthors } from '../accounts/profiles';
 import { call } from '../firebase/call';
 import { listFeed, requiredDocFeed, type Feed } from '../firebase/listen';
-import { readPage, type Cursor, type Page } from '../firebase/read';
+import { readPage, type Cursor, type Page, type Selection } from '../firebase/read';
 
 export interface Conversation extends Thread {
   /** The other member of a thread of two, while they have an account. */
@@ -13,21 +13,26 @@ export interface Conversation extends Thread {
 const THREADS = { from: 'threads', schema: threadSchema };
 
 /** The threads in which something has been said, latest first. */
+function spokenThreads(uid: string): Selection<Thread> {
+  return {
+    ...THREADS,
+    where: [
+      ['memberIds', 'array-contains', uid],
+      ['lastAt', '>', new Date(0)],
+    ],
+    orderBy: [['lastAt', 'desc']],
+  };
+}
+
+export function latestThreadFeed(uid: string): Feed<Thread[]> {
+  return listFeed({ ...spokenThreads(uid), limit: 1 });
+}
+
 export async function readConversations(
   uid: string,
   after: Cursor | null,
 ): Promise<Page<Conversation>> {
-  const page = await readPage(
-    {
-      ...THREADS,
-      where: [
-        ['memberIds', 'array-contains', uid],
-        ['lastAt', '>', new Date(0)],
-      ],
-      orderBy: [['lastAt', 'desc']],
-    },
-    after,
-  );
+  const page = await readPage(spokenThreads(uid), after);
   const partners = await withAuthors(
     page.items.flatMap(({ id, group, memberIds }) =>
       group ? [] : memberIds.filter(other => other !== uid).map(userId => ({ id, userId })),
