@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit/array/partition';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { termsMatcher, wordsOf } from '../input/words';
 import type { Catalogue, Order } from './catalogue';
 import type { BrandCard, ModelCard } from './published';
@@ -22,27 +24,32 @@ function respaced(brands: readonly BrandCard[], words: readonly string[]): strin
   return [first, ...rest];
 }
 
-/** Those whose terms every word begins, with whole-word matches first. */
-function matching<Item extends { terms: string }>(items: readonly Item[], words: string[]): Item[] {
-  const begins = termsMatcher(words);
-  const equals = termsMatcher(words, true);
-  const whole: Item[] = [];
-  const partial: Item[] = [];
-  items.forEach(item => {
-    if (begins(item.terms)) (equals(item.terms) ? whole : partial).push(item);
-  });
-  return whole.concat(partial);
+/** The items in which every word is the prefix of a term, with whole-word matches first. */
+function findMatches<Item extends { terms: string }>(
+  items: readonly Item[],
+  words: string[],
+): Item[] {
+  let prefixMatches = items;
+  for (const word of words) {
+    const prefix = ` ${word}`;
+    prefixMatches = prefixMatches.filter(item => item.terms.includes(prefix));
+  }
+  const matchesWholeWords = termsMatcher(words, true);
+  const [wholeMatches, partialMatches] = partition(prefixMatches, item =>
+    matchesWholeWords(item.terms),
+  );
+  return wholeMatches.concat(partialMatches);
 }
 
 export function searchCatalogue(catalogue: Catalogue, query: string): CatalogueHits {
   const hitsFor = (words: string[]): CatalogueHits => ({
-    brands: matching(catalogue.brands, words),
-    models: matching(catalogue.orderedBy(shortestName), words),
+    brands: findMatches(catalogue.brands, words),
+    models: findMatches(catalogue.orderedBy(shortestName), words),
   });
   const typed = wordsOf(query.slice(0, MAX_QUERY_LENGTH));
   if (typed.length === 0) return { brands: [], models: [] };
   const hits = hitsFor(typed);
-  return hits.models.length + hits.brands.length > 0
-    ? hits
-    : hitsFor(respaced(catalogue.brands, typed));
+  if (hits.models.length + hits.brands.length > 0) return hits;
+  const respacedWords = respaced(catalogue.brands, typed);
+  return isEqual(respacedWords, typed) ? hits : hitsFor(respacedWords);
 }

@@ -5,7 +5,7 @@ import { DAY } from '../core/time';
 import { amountField, textField } from '../input/fields';
 import { mediaUrlSchema } from '../media/media';
 import { citySchema } from '../places/cities';
-import { placeFields, pointSchema } from '../places/geo';
+import { pointSchema, type Point } from '../places/geo';
 import { businessPhoneField } from './businessPhone';
 import { hoursSchema } from './hours';
 
@@ -61,10 +61,10 @@ export type Merchant = z.infer<typeof merchantSchema>;
 export function pageFields(
   kind: MerchantKind,
   { place, ...page }: MerchantPage,
-): Omit<MerchantPage, 'place'> & ReturnType<typeof placeFields> {
+): Omit<MerchantPage, 'place'> & Point {
   return {
     ...page,
-    ...placeFields(place),
+    ...place,
     brandIds: kind === 'dealer' ? page.brandIds : [],
     offersTowing: kind === 'repair' && page.offersTowing,
   };

@@ -1,4 +1,4 @@
-import { distanceBetween, geohashForLocation } from 'geofire-common';
+import { distanceBetween } from 'geofire-common';
 import { z } from 'zod';
 import { kilometres } from '../core/figures';
 
@@ -13,9 +13,24 @@ export function haversineKm(from: Point, to: Point): number {
   return distanceBetween([from.lat, from.lng], [to.lat, to.lng]);
 }
 
-/** The fields by which a nearby search finds a document. */
-export function placeFields({ lat, lng }: Point): Point & { geohash: string } {
-  return { lat, lng, geohash: geohashForLocation([lat, lng]) };
+/** Slightly below the true 111.19, so that rounding cannot exclude a point on the circle. */
+const KM_PER_DEGREE = 111;
+
+/** Bounds, in degrees, that contain the circle. They do not wrap around the antimeridian. */
+export function getBoundingBox(
+  { lat, lng }: Point,
+  radiusKm: number,
+): Record<'south' | 'north' | 'west' | 'east', number> {
+  const latOffset = radiusKm / KM_PER_DEGREE;
+  // A degree of longitude is shortest on the edge that is nearest to a pole.
+  const polewardLat = Math.min(90, Math.abs(lat) + latOffset);
+  const lngOffset = Math.min(360, latOffset / Math.cos((polewardLat * Math.PI) / 180));
+  return {
+    south: lat - latOffset,
+    north: lat + latOffset,
+    west: lng - lngOffset,
+    east: lng + lngOffset,
+  };
 }
 
 /** The point that lies `share` of the way along a short step. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { contract } from '../core/contract';
 import { idSchema } from '../core/documents';
 import { HOUR } from '../core/time';
-import { haversineKm, placeFields, pointSchema, type Point } from '../places/geo';
+import { haversineKm, pointSchema, type Point } from '../places/geo';
 import { encodeLine } from '../places/lines';
 
 export const checkpointSchema = pointSchema.extend({
@@ -18,6 +18,7 @@ export type Checkpoint = z.infer<typeof checkpointSchema>;
 export const ridingRouteSchema = checkpointSchema.extend({
   city: z.string(),
   description: z.string().default(''),
+  descriptionEn: z.string().default(''),
   polyline: z.string(),
   lengthKm: z.number(),
   checkpointIds: z.array(idSchema),
@@ -29,7 +30,7 @@ const MAX_ROUTE_POINTS = 1500;
 /** What a route stores of its line. The length is that of every point, though the polyline keeps fewer. */
 export function routeFields(
   points: readonly Point[],
-): Point & { geohash: string; polyline: string; lengthKm: number } {
+): Point & { polyline: string; lengthKm: number } {
   const [start] = points;
   if (!start || points.length < 2) throw new RangeError('A route needs two points');
   let lengthKm = 0;
@@ -38,7 +39,8 @@ export function routeFields(
   );
   const stretches = reached.map(km => Math.floor((km / lengthKm) * (MAX_ROUTE_POINTS - 1)));
   return {
-    ...placeFields(start),
+    lat: start.lat,
+    lng: start.lng,
     polyline: encodeLine(
       points.filter((_, index) => !Object.is(stretches[index], stretches[index - 1])),
     ),

@@ -28,6 +28,7 @@ export const routeContentSchema = z.object({
   nameEn: textField(0, 80),
   city: citySchema,
   description: textField(0, 1000),
+  descriptionEn: textField(0, 2000),
   line: lineSchema,
   checkpoints: z
     .array(

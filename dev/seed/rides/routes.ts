@@ -8,6 +8,7 @@ const ROUTES: {
   nameEn: string;
   city: string;
   description: string;
+  descriptionEn: string;
   loop?: boolean;
   stops: Landmark[];
 }[] = [
@@ -17,6 +18,8 @@ const ROUTES: {
     nameEn: 'Miaofeng Mountain',
     city: '110100',
     description: '京西的入门跑山线，从牌楼一路盘到山顶。周末自行车多，弯道不要越线。',
+    descriptionEn:
+      'A first mountain road for Beijing riders, winding from the archway to the summit. Cyclists crowd it at weekends, so keep to your lane in bends.',
     stops: [
       ['妙峰山牌楼', 'Miaofeng archway', 39.985, 116.045],
       ['樱桃沟', 'Cherry Valley', 40.021, 116.058],
@@ -31,6 +34,8 @@ const ROUTES: {
     city: '110100',
     loop: true,
     description: '一天刚好跑完的山水环线。峡谷里信号弱，出发前加满油。',
+    descriptionEn:
+      'A day’s loop of hills and water. The signal is weak in the canyon; fill up before you go.',
     stops: [
       ['雁栖湖', 'Yanqi Lake', 40.395, 116.665],
       ['琉璃庙', 'Liulimiao', 40.625, 116.645],
@@ -45,6 +50,8 @@ const ROUTES: {
     nameEn: 'Hongjing Road',
     city: '110100',
     description: '连续发卡弯翻过山脊，直下十渡。背阴处冬天有暗冰。',
+    descriptionEn:
+      'Hairpins cross the ridge and drop to Shidu. In winter, shaded stretches hold black ice.',
     stops: [
       ['红煤厂', 'Hongmeichang', 39.805, 115.845],
       ['松树岭', 'Pine Ridge', 39.765, 115.665],
@@ -57,6 +64,8 @@ const ROUTES: {
     nameEn: 'South Anhui Sky Road',
     city: '341800',
     description: '竹海、水杉和桃岭的几十道弯。路窄，会车要慢。',
+    descriptionEn:
+      'Bamboo, dawn redwoods and the dozens of bends at Taoling. It is narrow, so slow down for oncoming traffic.',
     stops: [
       ['青龙湾', 'Qinglong Bay', 30.58, 118.86],
       ['方塘红杉林', 'Fangtang redwoods', 30.49, 118.72],
@@ -71,6 +80,8 @@ const ROUTES: {
     city: '320500',
     loop: true,
     description: '过太湖大桥后贴着湖岸走，平缓好骑，傍晚看日落。',
+    descriptionEn:
+      'Cross Taihu Bridge and follow the shore. It is flat and easy, and best at sunset.',
     stops: [
       ['太湖大桥', 'Taihu Bridge', 31.18, 120.33],
       ['石公山', 'Shigong Hill', 31.075, 120.31],
@@ -84,6 +95,8 @@ const ROUTES: {
     nameEn: 'Balang Mountain',
     city: '513200',
     description: '从河谷爬上高原，温差很大，带上保暖层和雨衣。',
+    descriptionEn:
+      'It climbs from the valley to the plateau and turns cold. Bring a warm layer and a rain suit.',
     stops: [
       ['映秀', 'Yingxiu', 31.06, 103.485],
       ['卧龙', 'Wolong', 31.03, 103.18],
@@ -97,6 +110,8 @@ const ROUTES: {
     nameEn: 'Nankun forest road',
     city: '441300',
     description: '珠三角的避暑线，一路树荫。雨后留意青苔和落叶。',
+    descriptionEn:
+      'A shaded escape from the Pearl River Delta’s heat. After rain, watch for moss and leaves.',
     stops: [
       ['永汉', 'Yonghan', 23.575, 113.985],
       ['川龙瀑布', 'Chuanlong Falls', 23.64, 113.89],
@@ -110,6 +125,8 @@ const ROUTES: {
     city: '630100',
     loop: true,
     description: '建议分两天骑。横风大，牛羊随时会上路。',
+    descriptionEn:
+      'Allow two days. Crosswinds are strong, and cattle and sheep wander onto the road.',
     stops: [
       ['二郎剑', 'Erlangjian', 36.575, 100.49],
       ['黑马河', 'Heimahe', 36.725, 99.78],

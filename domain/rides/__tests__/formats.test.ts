@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { seededRandom } from '../../../dev/seed/random';
 import { shifted, straightRide } from '../../../dev/seed/rides/tracks';
-import { haversineKm, placeFields } from '../../places/geo';
+import { haversineKm } from '../../places/geo';
 import { decodeLine } from '../../places/lines';
 import { decodeFixes, encodeFixes } from '../encoding';
 import { toGpx } from '../gpx';
@@ -64,7 +64,8 @@ test('a long route keeps its length and both ends in a short polyline', () => {
   const fields = routeFields(points);
   const line = decodeLine(fields.polyline);
   expect(fields).toEqual({
-    ...placeFields(points[0]),
+    lat: points[0].lat,
+    lng: points[0].lng,
     lengthKm: 400,
     polyline: expect.any(String),
   });

@@ -2,7 +2,6 @@ import { difference } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { kilometres } from '../../../domain/core/figures';
 import { bothNames } from '../../../domain/core/language';
-import { placeFields } from '../../../domain/places/geo';
 import { decodeLine } from '../../../domain/places/lines';
 import { checkpointSchema, ridingRouteSchema, routeFields } from '../../../domain/rides/route';
 import { routeContentSchema } from '../../../domain/rides/routeContent';
@@ -16,7 +15,10 @@ export const routeEditor = editor({
   doc: ridingRouteSchema,
   summaryOf: route => ({ title: bothNames(route), detail: kilometres(route.lengthKm, 1) }),
 
-  async contentOf({ name, nameEn, city, description, polyline, lengthKm, checkpointIds }, { db }) {
+  async contentOf(
+    { name, nameEn, city, description, descriptionEn, polyline, lengthKm, checkpointIds },
+    { db },
+  ) {
     const checkpoints = checkpointIds.map(async checkpointId => {
       const { lat, lng, ...names } = parseDoc(
         await db.doc(`checkpoints/${checkpointId}`).get(),
@@ -29,6 +31,7 @@ export const routeEditor = editor({
       nameEn: nameEn ?? '',
       city,
       description,
+      descriptionEn,
       line: { polyline, lengthKm },
       checkpoints: await Promise.all(checkpoints),
     };
@@ -59,7 +62,7 @@ export const routeEditor = editor({
       const fields = typed && {
         name: typed.name,
         nameEn: typed.nameEn,
-        ...placeFields(typed.point),
+        ...typed.point,
         checkInCount: FieldValue.increment(0),
       };
       transaction.set(

@@ -3,6 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useMemo, useState, type ReactNode } from 'react';
 import { groupDigits, kilometres } from '../../../domain/core/figures';
 import { nameIn } from '../../../domain/core/language';
+import { textIn } from '../../../domain/input/bilingual';
 import { cityName } from '../../../domain/places/cities';
 import { decodeLine } from '../../../domain/places/lines';
 import {
@@ -51,6 +52,7 @@ export function RouteGuide({
   const stamps = useStamps();
   const [selectedId, setSelectedId] = useState<string>();
   const lines = useMemo(() => [decodeLine(route.polyline)], [route.polyline]);
+  const description = textIn(language, { zh: route.description, en: route.descriptionEn });
   const pins = source.data?.map((landmark, index): MapPin => ({
     ...landmark,
     label: nameIn(language, landmark),
@@ -76,7 +78,7 @@ export function RouteGuide({
         <Txt kind="title" role="heading">
           {nameIn(language, route)}
         </Txt>
-        {!!route.description && <Txt ink="soft">{route.description}</Txt>}
+        {description !== '' && <Txt ink="soft">{description}</Txt>}
       </Column>
       {route.archived && <Note tone="caution" text={t('rides.routes.archived')} />}
       <FactCards

@@ -19,6 +19,7 @@ import { readNearby } from '../places/nearby';
 
 const FIRST_PAGE = 10;
 const MAX_NEAREST = 80;
+const SEARCH_RADIUS = { initialKm: 6, maxKm: 300 };
 
 export interface DirectoryFilters {
   kind: MerchantKind;
@@ -64,7 +65,11 @@ export async function readMerchantsNear(
 ): Promise<Page<Merchant>> {
   const shown = Number(after?.[0] ?? 0);
   const limit = Math.max(FIRST_PAGE, shown * 2);
-  const nearest = await readNearby({ ...verifiedMerchants(...clausesOf(filters)), limit }, centre);
+  const nearest = await readNearby(
+    { ...verifiedMerchants(...clausesOf(filters)), limit },
+    centre,
+    SEARCH_RADIUS,
+  );
   return {
     items: nearest.slice(shown),
     next: nearest.length === limit && limit < MAX_NEAREST ? [limit] : null,

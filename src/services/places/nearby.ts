@@ -1,70 +1,70 @@
-import { geohashQueryBounds, type GeohashRange } from 'geofire-common';
-import { haversineKm, type Point } from '../../../domain/places/geo';
+import { getBoundingBox, haversineKm, type Point } from '../../../domain/places/geo';
 import { readPage, type Cursor, type Page, type Selection } from '../firebase/read';
 
 export type Near<Doc> = Doc & { awayKm: number };
 
-export interface Reach {
-  /** Start wider for things that lie far apart: each doubling is a round trip. */
-  firstKm?: number;
-  lastKm?: number;
+export interface SearchRadius {
+  /** Each enlargement costs a round trip, so use a larger value for sparse collections. */
+  initialKm: number;
+  maxKm: number;
 }
 
-/** Geohash ranges are worked out on an ellipsoid, and distances on a sphere. */
-const RANGE_MARGIN = 1.01;
+const PAGE_SIZE = 100;
+const MAX_GROWTH_FACTOR = 3;
 
-function without(ranges: GeohashRange[], [cutFrom, cutTo]: GeohashRange): GeohashRange[] {
-  return ranges
-    .flatMap(([from, to]): GeohashRange[] => [
-      [from, to < cutFrom ? to : cutFrom],
-      [from > cutTo ? from : cutTo, to],
-    ])
-    .filter(([from, to]) => from < to);
-}
-
-/** A range is read whole, since its order says nothing of nearness. */
-async function readRange<Doc>(selection: Selection<Doc>, [from, to]: GeohashRange): Promise<Doc[]> {
-  const inRange: Selection<Doc> = {
+/** Every document in the bounding box of the circle, nearest first. */
+async function readBoundingBox<Doc extends Point>(
+  selection: Selection<Doc>,
+  centre: Point,
+  radiusKm: number,
+): Promise<Near<Doc>[]> {
+  const { south, north, west, east } = getBoundingBox(centre, radiusKm);
+  const boxSelection: Selection<Doc> = {
     ...selection,
-    where: [...(selection.where ?? []), ['geohash', '>=', from], ['geohash', '<', to]],
-    orderBy: [['geohash', 'asc']],
-    limit: 100,
+    where: [
+      ...(selection.where ?? []),
+      ['lat', '>=', south],
+      ['lat', '<=', north],
+      ['lng', '>=', west],
+      ['lng', '<=', east],
+    ],
+    orderBy: [
+      ['lat', 'asc'],
+      ['lng', 'asc'],
+    ],
+    limit: PAGE_SIZE,
   };
   const docs: Doc[] = [];
-  let after: Cursor | null = null;
+  let cursor: Cursor | null = null;
   do {
-    const page: Page<Doc> = await readPage(inRange, after);
+    const page: Page<Doc> = await readPage(boxSelection, cursor);
     docs.push(...page.items);
-    after = page.next;
-  } while (after);
-  return docs;
+    cursor = page.next;
+  } while (cursor);
+  return docs
+    .map(doc => ({ ...doc, awayKm: haversineKm(centre, doc) }))
+    .sort((a, b) => a.awayKm - b.awayKm);
 }
 
 /**
- * The `limit` documents nearest to `centre`, nearest first. They hold `placeFields`, and `where`
- * takes equalities only. The radius doubles until it holds enough, and no document is read twice.
+ * The `selection.limit` documents nearest to `centre` and within `maxKm`, nearest first.
+ * `selection.where` may not contain range filters.
  */
 export async function readNearby<Doc extends Point>(
   selection: Omit<Selection<Doc>, 'orderBy'> & { limit: number },
   centre: Point,
-  { firstKm = 2, lastKm = 2048 }: Reach = {},
+  { initialKm, maxKm }: SearchRadius,
 ): Promise<Near<Doc>[]> {
-  const covered: GeohashRange[] = [];
-  const found: Near<Doc>[] = [];
-  for (let radiusKm = firstKm; ; radiusKm = Math.min(lastKm, radiusKm * 2)) {
-    const unread = geohashQueryBounds(
-      [centre.lat, centre.lng],
-      radiusKm * 1000 * RANGE_MARGIN,
-    ).flatMap(range => {
-      const parts = covered.reduce(without, [range]);
-      covered.push(range);
-      return parts;
-    });
-    const docs = await Promise.all(unread.map(range => readRange(selection, range)));
-    found.push(...docs.flat().map(doc => ({ ...doc, awayKm: haversineKm(centre, doc) })));
+  const { limit } = selection;
+  let radiusKm = initialKm;
+  for (;;) {
+    const candidates = await readBoundingBox(selection, centre, radiusKm);
+    const withinRadius = candidates.filter(doc => doc.awayKm <= radiusKm);
+    if (withinRadius.length >= limit || radiusKm >= maxKm) return withinRadius.slice(0, limit);
 
-    const within = found.filter(doc => doc.awayKm <= radiusKm);
-    if (within.length >= selection.limit || radiusKm >= lastKm)
-      return within.sort((a, b) => a.awayKm - b.awayKm).slice(0, selection.limit);
+    // With `limit` candidates, the distance of the last one is an exact upper bound. With fewer,
+    // the box grows to the size that holds twice `limit` at the density observed so far.
+    const growthFactor = Math.min(MAX_GROWTH_FACTOR, Math.sqrt((2 * limit) / candidates.length));
+    radiusKm = Math.min(maxKm, candidates[limit - 1]?.awayKm ?? radiusKm * growthFactor);
   }
 }

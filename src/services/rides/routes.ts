@@ -29,7 +29,7 @@ export function readPopularRoutes(after: Cursor | null): Promise<Page<RidingRout
 }
 
 export function readNearbyRoutes(centre: Point): Promise<Near<RidingRoute>[]> {
-  return readNearby({ ...OPEN_ROUTES, limit: 10 }, centre, { firstKm: 64, lastKm: 1024 });
+  return readNearby({ ...OPEN_ROUTES, limit: 10 }, centre, { initialKm: 120, maxKm: 1000 });
 }
 
 async function readUnarchived<Doc extends Checkpoint>(

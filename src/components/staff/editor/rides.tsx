@@ -55,7 +55,15 @@ function PointOnRoute(props: EntryFieldProps): ReactNode {
 export const route: EntryDescription = {
   icon: Route,
   schema: routeContentSchema,
-  blank: { name: '', nameEn: '', city: '', description: '', line: null, checkpoints: [] },
+  blank: {
+    name: '',
+    nameEn: '',
+    city: '',
+    description: '',
+    descriptionEn: '',
+    line: null,
+    checkpoints: [],
+  },
   fields: t => [
     {
       type: 'own',
@@ -67,6 +75,13 @@ export const route: EntryDescription = {
     ...nameFields(t),
     { type: 'own', name: 'city', label: t('common.city'), Field: CityField },
     { type: 'text', name: 'description', label: t('staff.fields.description'), multiline: true },
+    {
+      type: 'text',
+      name: 'descriptionEn',
+      label: t('staff.editor.inEnglish', { label: t('staff.fields.description') }),
+      hint: t('common.optional'),
+      multiline: true,
+    },
     {
       type: 'list',
       name: 'checkpoints',
