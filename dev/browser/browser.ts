@@ -20,9 +20,38 @@ export function contextOptions(language: Language = 'en', width = 402): BrowserC
   };
 }
 
+/**
+ * Call this before a page unloads. The Firestore emulator keeps the listeners of a closed
+ * connection and re-runs their queries on every commit, so leaked listeners slow every write.
+ */
+export async function unmountApp(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    if ('hairpinDev' in window) await window.hairpinDev.unmountApp();
+  });
+}
+
+export async function loadPage(page: Page, url: string): Promise<void> {
+  await unmountApp(page);
+  await page.goto(url);
+}
+
+/** Opens `path` as a deep link in the running app, without reloading the page. */
+export async function followLink(page: Page, path: string): Promise<void> {
+  await page.evaluate(async link => {
+    history.pushState(null, '', link);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise(requestAnimationFrame);
+  }, path);
+}
+
+export async function closePage(page: Page): Promise<void> {
+  await unmountApp(page);
+  await page.close();
+}
+
 /** Signs in with the demo password, as the dev panel's buttons do, and leaves the page on Me. */
 export async function signInAs(page: Page, uid: string): Promise<void> {
-  await page.goto('/me');
+  await loadPage(page, '/me');
   await page.getByRole('navigation').waitFor();
   await page.evaluate(login => window.hairpinDev.signIn(login), uid);
 }

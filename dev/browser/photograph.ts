@@ -4,7 +4,7 @@ import type { Browser, Page } from '@playwright/test';
 import { groupBy } from 'es-toolkit';
 import sharp from 'sharp';
 import type { Language } from '../../domain/core/language';
-import { contextOptions, settled, signInAs } from './browser';
+import { closePage, contextOptions, settled, signInAs } from './browser';
 import { makeVisit } from './visits';
 import type { Visit } from './visits/visit';
 
@@ -55,8 +55,7 @@ export async function photograph(
       await makeVisit(page, visit, language);
       if (whole) await stretch(page);
       pictures.set(name, await page.screenshot());
-      await page.goto('about:blank');
-      await page.close();
+      await closePage(page);
     }
     await context.close();
   }

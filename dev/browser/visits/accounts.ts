@@ -3,6 +3,7 @@ import type { Visits } from './visit';
 
 export const accountsVisits: Visits<AccountsRoutes> = {
   Me: { path: '/me', as: 'rider' },
+  'Me.staff': { path: '/me', as: 'staff' },
   'Me.signedOut': { path: '/me' },
   SignIn: { path: '/sign-in' },
   'SignIn.password': { path: '/sign-in', steps: page => page.getByRole('tab').last().click() },

@@ -3,7 +3,7 @@ import type { Language } from '../../../domain/core/language';
 import { en } from '../../../src/locales/en';
 import { zh } from '../../../src/locales/zh';
 import type { Routes } from '../../../src/types/routes';
-import { settled } from '../browser';
+import { loadPage, settled } from '../browser';
 import { accountsVisits } from './accounts';
 import { catalogueVisits } from './catalogue';
 import { communityVisits } from './community';
@@ -55,7 +55,7 @@ const visits: Visits<Routes> = {
 export const VISITS = Object.entries<Visit>(visits);
 
 export async function makeVisit(page: Page, visit: Visit, language: Language): Promise<void> {
-  await page.goto(visit.path);
+  await loadPage(page, visit.path);
   await visit.steps?.(page, language === 'zh' ? zh : en);
   await settled(page);
 }

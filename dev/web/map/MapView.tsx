@@ -21,12 +21,23 @@ function ScaleBar({ camera, size }: { camera: Camera; size: Size }): ReactNode {
   );
 }
 
+/** Anchors the label of a pin near an edge so that it extends towards the centre. */
+function getLabelAnchor(offsetX: number, { width }: Size): SVGProps<SVGTextElement>['textAnchor'] {
+  if (Math.abs(offsetX) < width / 4) return 'middle';
+  return offsetX > 0 ? 'end' : 'start';
+}
+
 function Pin({
   pin,
   at,
+  labelAnchor,
   palette,
   onSelect,
-}: Pick<MapViewProps, 'palette' | 'onSelect'> & { pin: DrawnPin; at: string }): ReactNode {
+}: Pick<MapViewProps, 'palette' | 'onSelect'> & {
+  pin: DrawnPin;
+  at: string;
+  labelAnchor: ReturnType<typeof getLabelAnchor>;
+}): ReactNode {
   const control: SVGProps<SVGGElement> | undefined = onSelect && {
     role: 'button',
     tabIndex: 0,
@@ -59,6 +70,7 @@ function Pin({
       {pin.selected && (
         <text
           y={-25}
+          textAnchor={labelAnchor}
           fill={palette.rim}
           stroke={GROUND}
           strokeWidth={4}
@@ -112,17 +124,24 @@ export function MapView(props: MapViewProps): ReactNode {
         <Terrain camera={camera} size={size} />
         <path d={path} fill="none" stroke={palette.line} strokeWidth={12} opacity={0.16} />
         <path d={path} fill="none" stroke={palette.line} strokeWidth={3.5} />
-        {[...pins]
-          .sort((a, b) => Number(a.selected) - Number(b.selected))
-          .map(pin => (
-            <Pin key={pin.id} pin={pin} at={at(pin)} palette={palette} onSelect={onSelect} />
-          ))}
         {me && (
           <g transform={`translate(${at(me)})`} fill={palette.line} pointerEvents="none">
             <circle r={18} opacity={0.2} />
             <circle r={6.5} stroke={palette.rim} strokeWidth={2.5} />
           </g>
         )}
+        {[...pins]
+          .sort((a, b) => Number(a.selected) - Number(b.selected))
+          .map(pin => (
+            <Pin
+              key={pin.id}
+              pin={pin}
+              at={at(pin)}
+              labelAnchor={getLabelAnchor(onScreen(camera, toSpot(pin))[0], size)}
+              palette={palette}
+              onSelect={onSelect}
+            />
+          ))}
         <ScaleBar camera={camera} size={size} />
       </svg>
     </div>
