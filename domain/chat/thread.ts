@@ -37,8 +37,15 @@ function isUnreadBy(thread: Thread, uid: string, message: Thread['unseen'][numbe
   return message.userId !== uid && message.at > (thread.readUpTo[uid] ?? 0);
 }
 
-export function unreadIn(thread: Thread, uid: string): number {
-  return thread.unseen.filter(message => isUnreadBy(thread, uid, message)).length;
+/** Messages from `blockedIds` are not counted. */
+export function countUnread(
+  thread: Thread,
+  uid: string,
+  blockedIds: readonly string[] = [],
+): number {
+  return thread.unseen.filter(
+    message => isUnreadBy(thread, uid, message) && !blockedIds.includes(message.userId),
+  ).length;
 }
 
 /** The unread fields, after the thread's messages, members or read marks have changed. */
@@ -49,7 +56,7 @@ export function recountUnread(thread: Thread): Pick<Thread, 'unseen' | 'unreadId
     .slice(-MAX_UNSEEN);
   return {
     unseen,
-    unreadIds: thread.memberIds.filter(uid => unreadIn({ ...thread, unseen }, uid) > 0),
+    unreadIds: thread.memberIds.filter(uid => countUnread({ ...thread, unseen }, uid) > 0),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { messageSchema } from '../../../domain/chat/message';
 import {
+  countUnread,
   markThreadRead,
   recountUnread,
   threadLink,
@@ -9,6 +10,7 @@ import {
 } from '../../../domain/chat/thread';
 import { Refusal } from '../../../domain/core/errors';
 import { SECOND } from '../../../domain/core/time';
+import { readBlockedIds } from '../community/blocks';
 import { handle } from '../core/calls';
 import type { Server } from '../core/server';
 import { amend, createOnce, derive, parseDoc, parseIfPresent } from '../core/store';
@@ -103,6 +105,17 @@ export const markThreadReadHandler = handle(markThreadRead, (server, { threadId,
   }),
 );
 
+async function notifyUnread(server: Server, thread: Thread, userId: string): Promise<void> {
+  if (countUnread(thread, userId, await readBlockedIds(server, userId)) === 0) return;
+  await notify(server, {
+    userId,
+    key: 'messagesWaiting',
+    link: threadLink(thread),
+    values: { title: thread.title },
+    about: `${thread.id}/${thread.readUpTo[userId] ?? 0}`,
+  });
+}
+
 /** Sends one notice for each spell of unread messages. */
 export function nudgeReaders(server: Server): Promise<void> {
   return forEachDoc(
@@ -111,17 +124,7 @@ export function nudgeReaders(server: Server): Promise<void> {
       amend(ref, async current => {
         const thread = parseIfPresent(current, threadSchema);
         if (!thread) return null;
-        await Promise.all(
-          thread.unreadIds.map(userId =>
-            notify(server, {
-              userId,
-              key: 'messagesWaiting',
-              link: threadLink(thread),
-              values: { title: thread.title },
-              about: `${thread.id}/${thread.readUpTo[userId] ?? 0}`,
-            }),
-          ),
-        );
+        await Promise.all(thread.unreadIds.map(userId => notifyUnread(server, thread, userId)));
         return { nudgeAt: null };
       }),
   );

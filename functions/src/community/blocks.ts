@@ -4,9 +4,12 @@ import type { Server } from '../core/server';
 import { parseIfPresent } from '../core/store';
 import { forEachDoc } from '../core/walk';
 
-export async function hasBlocked({ db }: Server, uid: string, other: string): Promise<boolean> {
-  const blocks = parseIfPresent(await db.doc(`blocks/${uid}`).get(), blocksSchema);
-  return blocks?.userIds.includes(other) ?? false;
+export async function readBlockedIds({ db }: Server, uid: string): Promise<string[]> {
+  return parseIfPresent(await db.doc(`blocks/${uid}`).get(), blocksSchema)?.userIds ?? [];
+}
+
+export async function hasBlocked(server: Server, uid: string, otherUid: string): Promise<boolean> {
+  return (await readBlockedIds(server, uid)).includes(otherUid);
 }
 
 export async function eraseBlocks({ db }: Server, uid: string): Promise<void> {

@@ -1,10 +1,10 @@
 import { useLinkTo } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { threadLink, unreadIn } from '../../../domain/chat/thread';
+import { threadLink, countUnread } from '../../../domain/chat/thread';
 import { panel, space } from '../../constants/theme';
 import { useOwner } from '../../hooks/accounts/useSession';
-import { useHasBlocked } from '../../hooks/community/useSafety';
+import { useBlockedIds, useHasBlocked } from '../../hooks/community/useSafety';
 import { useLocale } from '../../hooks/useLocale';
 import type { Conversation } from '../../services/chat/threads';
 import { showAge } from '../../utils/dates';
@@ -19,7 +19,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const title = conversation.title[language];
   const face = group ? { displayName: title, avatarUrl: conversation.photoUrl } : partner;
   const blocked = useHasBlocked(conversation.lastUserId);
-  const unread = unreadIn(conversation, useOwner());
+  const unread = countUnread(conversation, useOwner(), useBlockedIds().data);
   return (
     <Tap
       accessibilityHint={unread > 0 ? t('inbox.unread') : undefined}

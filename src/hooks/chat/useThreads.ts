@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function/noop';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { unreadIn, type Thread } from '../../../domain/chat/thread';
+import { useEffect, useSyncExternalStore } from 'react';
+import { countUnread, type Thread } from '../../../domain/chat/thread';
 import {
   latestThreadFeed,
   readConversations,
@@ -14,10 +14,12 @@ import {
 } from '../../services/chat/threads';
 import { reloadQueries } from '../../stores/queries';
 import { useHasAccess, useOwner } from '../accounts/useSession';
+import { useBlockedIds } from '../community/useSafety';
 import { useCutOff } from '../data/useConnection';
 import { useLive } from '../data/useLive';
 import type { Loadable } from '../data/useLoad';
 import { usePages, type Paged } from '../data/usePages';
+import { useReloadOnChange } from '../data/useReloadOnChange';
 
 const CONVERSATIONS = ['conversations'];
 
@@ -29,21 +31,13 @@ export function useUnreadMessages(): number {
     enabled: useHasAccess('rider'),
     feed: unreadThreadsFeed(uid),
   });
-  return sumBy(data, thread => unreadIn(thread, uid));
-}
-
-/** Loads the conversation list again, if it is open, whenever `sign` changes. */
-function useListFollows(sign: unknown): void {
-  const seen = useRef(sign);
-  useEffect(() => {
-    if (seen.current !== sign) void reloadQueries(CONVERSATIONS);
-    seen.current = sign;
-  }, [sign]);
+  const blockedIds = useBlockedIds().data;
+  return sumBy(data, thread => countUnread(thread, uid, blockedIds));
 }
 
 export function useConversations(): Paged<Conversation> {
   const uid = useOwner();
-  useListFollows(useUnreadMessages());
+  useReloadOnChange(CONVERSATIONS, useUnreadMessages());
   const pages = usePages({ key: CONVERSATIONS, load: after => readConversations(uid, after) });
   // The server notes a message a moment after it is sent, by when its sender may be back on this list.
   const latestAt =
@@ -64,11 +58,10 @@ const watchAppFocus = (onChange: () => void): (() => void) => focusManager.subsc
 /** Marks a thread as read while it is in view. A mark that is lost is sent again on reconnecting. */
 export function useReading(thread: Thread): void {
   const { id, lastAt } = thread;
-  const unread = unreadIn(thread, useOwner()) > 0;
+  const unread = countUnread(thread, useOwner()) > 0;
   const onTop = useIsFocused();
   const appInFront = useSyncExternalStore(watchAppFocus, () => focusManager.isFocused());
   const due = !useCutOff() && unread && onTop && appInFront;
-  useListFollows(lastAt);
   useEffect(() => {
     if (due && lastAt !== null) sendReadMark(id, lastAt).catch(noop);
   }, [due, id, lastAt]);

@@ -17,6 +17,8 @@ import { useOwner } from '../accounts/useSession';
 import { useLive } from '../data/useLive';
 import { useLoad, type Loadable } from '../data/useLoad';
 import { usePages, type Paged } from '../data/usePages';
+import { useReloadOnChange } from '../data/useReloadOnChange';
+import { useUnread } from '../inbox/useInbox';
 
 export function useOwnEnquiries(): Paged<Enquiry> {
   const uid = useOwner();
@@ -46,6 +48,8 @@ export function useReceived(merchant: Merchant, stage: Stage): Paged<Enquiry | B
     staleTime: 0,
     load: after => readReceived(merchant, stage, after),
   });
+  // Every request and cancellation by a rider creates a notice for the merchant.
+  useReloadOnChange(['dealings'], useUnread().newest[0]?.id);
   return { ...items, reload: () => reloadQueries(['dealings']) };
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { unreadIn } from '../../../domain/chat/thread';
+import { countUnread } from '../../../domain/chat/thread';
 import { isOver } from '../../../domain/merchants/dealing';
 import { ENQUIRY_TABLE, type Enquiry } from '../../../domain/merchants/enquiry';
 import { RiderName } from '../../components/accounts/RiderName';
@@ -37,7 +37,11 @@ function EnquiryTabs({
       {...tabs}
       tabs={[
         { value: 'quote', label: t('enquiries.tabs.quote') },
-        { value: 'chat', label: t('enquiries.tabs.chat'), count: thread && unreadIn(thread, uid) },
+        {
+          value: 'chat',
+          label: t('enquiries.tabs.chat'),
+          count: thread && countUnread(thread, uid),
+        },
       ]}
     />
   );

@@ -1,4 +1,4 @@
-import { markThreadRead, unreadIn } from '../../../../domain/chat/thread';
+import { markThreadRead, countUnread } from '../../../../domain/chat/thread';
 import { plainDocument } from '../../../../domain/core/documents';
 import { MINUTE } from '../../../../domain/core/time';
 import { outcome, useTestServer } from '../../../../test/support/server';
@@ -22,7 +22,7 @@ const thread = async () => plainDocument(await server.db.doc('threads/t').get())
 const unread = async () =>
   Promise.all(
     [a, b, c].map(async ({ uid }) =>
-      (await thread()).memberIds.includes(uid) ? unreadIn(await thread(), uid) : null,
+      (await thread()).memberIds.includes(uid) ? countUnread(await thread(), uid) : null,
     ),
   );
 const markRead = (who, upTo = server.now()) => call(who, markThreadRead, { threadId: 't', upTo });
@@ -63,19 +63,28 @@ test('a newcomer starts with nothing unread, and a leaver is dropped', async () 
   expect([await unread(), (await thread()).unreadIds]).toEqual([[0, null, 1], [c.uid]]);
 });
 
+async function runJobAndListRecipients() {
+  advance(MINUTE);
+  await runJob('nudgeReaders');
+  const { docs } = await server.db
+    .collection('notices')
+    .where('key', '==', 'messagesWaiting')
+    .get();
+  return docs.map(doc => doc.get('userId'));
+}
+
+test('a message from a blocked rider raises no notice', async () => {
+  await server.db.doc(`blocks/${b.uid}`).set({ userIds: [a.uid] });
+  await say(a, 'one');
+  expect(await runJobAndListRecipients()).toEqual([]);
+});
+
 test('unread messages raise one notice, and those read at once raise none', async () => {
-  const notices = async () => {
-    advance(MINUTE);
-    await runJob('nudgeReaders');
-    return (
-      await server.db.collection('notices').where('key', '==', 'messagesWaiting').get()
-    ).docs.map(doc => doc.get('userId'));
-  };
   await say(a, 'one');
   await markRead(b);
-  expect(await notices()).toEqual([]);
+  expect(await runJobAndListRecipients()).toEqual([]);
   await say(a, 'two');
-  expect(await notices()).toEqual([b.uid]);
+  expect(await runJobAndListRecipients()).toEqual([b.uid]);
   await say(a, 'three');
-  expect(await notices()).toEqual([b.uid]);
+  expect(await runJobAndListRecipients()).toEqual([b.uid]);
 });
