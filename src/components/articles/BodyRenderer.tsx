@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Linking, Text, type ImageStyle, type TextStyle } from 'react-native';
+import { Linking, Text, View, type ImageStyle, type TextStyle } from 'react-native';
 import { Renderer } from 'react-native-marked';
 import { isWebLink } from '../../../domain/articles/markdown';
 import { parseMediaUrl } from '../../../domain/media/media';
@@ -40,6 +40,14 @@ export class BodyRenderer extends Renderer {
       <Txt key={this.getKey()} kind="prose" selectable>
         {words}
       </Txt>
+    );
+  }
+
+  override list(...list: Parameters<Renderer['list']>): ReactNode {
+    return (
+      <View key={this.getKey()} style={{ marginVertical: space.sm }}>
+        {super.list(...list)}
+      </View>
     );
   }
 

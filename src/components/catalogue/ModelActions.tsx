@@ -13,7 +13,7 @@ export function ModelActions({ modelId }: { modelId: string }): ReactNode {
   const go = useGo();
   const { modelIds, add } = useCompareList();
   return (
-    <Inline>
+    <Inline gap="row">
       {modelIds.includes(modelId) ? (
         <Shortcut
           active

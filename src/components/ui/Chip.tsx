@@ -37,7 +37,7 @@ export function Chip({
     >
       <View style={[styles.chip, active && styles.active]}>
         {Icon && <Icon size={14} color={colors[ink]} />}
-        <Txt kind="tag" ink={ink} numberOfLines={1}>
+        <Txt kind="tag" ink={ink} numberOfLines={1} style={styles.label}>
           {label}
         </Txt>
         {opens && <ChevronDown size={14} color={active ? colors.accent : colors.soft} />}
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  label: { fontVariant: ['tabular-nums'] },
   active: { borderColor: colors.accent, backgroundColor: tints.accent },
 });

@@ -15,7 +15,8 @@ export interface Tile {
 
 /** Ways in to other screens: up to five in a row, and more than that in rows of four. */
 export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactNode {
-  const width = `${100 / (tiles.length <= 5 ? tiles.length : 4)}%` as const;
+  const columnCount = tiles.length <= 5 ? tiles.length : 4;
+  const width = `${100 / columnCount}%` as const;
   return (
     <View style={styles.grid}>
       {tiles.map(({ label, icon: Icon, onPress, count = 0 }) => (
@@ -26,7 +27,7 @@ export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactNode {
               <CountBadge count={count} />
             </View>
           </View>
-          <Txt kind="tag" centered>
+          <Txt kind="tag" centered style={columnCount === 5 && styles.compactLabel}>
             {label}
           </Txt>
         </Tap>
@@ -41,10 +42,12 @@ const styles = StyleSheet.create({
   plate: {
     ...panel,
     width: 54,
-    height: 54,
+    maxWidth: '78%',
+    aspectRatio: 1,
     borderRadius: radii.shelf,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compactLabel: { fontSize: 11 },
   count: { position: 'absolute', top: -4, right: -4 },
 });

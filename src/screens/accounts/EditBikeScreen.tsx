@@ -38,7 +38,7 @@ function BikeForm({ bike }: { bike: Bike | null }): ReactNode {
         control={form.control}
         name="nickname"
         label={t('accounts.garage.nickname')}
-        placeholder={t('common.optional')}
+        hint={t('common.optional')}
       />
       <FieldPair>
         <TextField
@@ -46,14 +46,14 @@ function BikeForm({ bike }: { bike: Bike | null }): ReactNode {
           control={form.control}
           name="year"
           label={t('common.year')}
-          placeholder={t('common.optional')}
+          hint={t('common.optional')}
           inputMode="numeric"
         />
         <AmountField
           control={form.control}
           name="km"
           label={t('common.mileage')}
-          placeholder={t('common.optional')}
+          hint={t('common.optional')}
           unit="km"
           show={kilometres}
         />

@@ -9,7 +9,6 @@ import {
   CityField,
   DateField,
   FactLines,
-  FieldPair,
   LoadedScreen,
   Note,
   Screen,
@@ -58,15 +57,13 @@ function PriceForm({ model }: { model: ModelOutline }): ReactNode {
         label={t('catalogue.prices.onRoad')}
         hint={t('catalogue.prices.onRoadHint')}
       />
-      <FieldPair>
-        <CityField control={form.control} name="city" label={t('common.city')} />
-        <DateField
-          control={form.control}
-          name="date"
-          label={t('catalogue.prices.date')}
-          {...priceWindow(now)}
-        />
-      </FieldPair>
+      <CityField control={form.control} name="city" label={t('common.city')} />
+      <DateField
+        control={form.control}
+        name="date"
+        label={t('catalogue.prices.date')}
+        {...priceWindow(now)}
+      />
       <Note text={t('catalogue.prices.anonymous')} />
     </Screen>
   );

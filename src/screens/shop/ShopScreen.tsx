@@ -7,7 +7,7 @@ import { GEAR_CATEGORIES } from '../../../domain/shop/product';
 import { PictureTile } from '../../components/media/PictureTile';
 import { CartButton } from '../../components/shop/CartButton';
 import { PromisePills } from '../../components/shop/Promises';
-import { IconButton, Inline, PagedList, Screen, SortChip, Tabs } from '../../components/ui';
+import { Column, IconButton, Inline, PagedList, Screen, SortChip, Tabs } from '../../components/ui';
 import { useAisle, useOpenProduct } from '../../hooks/shop/useProducts';
 import { useGo } from '../../hooks/useGo';
 import { useLocale } from '../../hooks/useLocale';
@@ -51,8 +51,10 @@ export function ShopScreen(): ReactNode {
         source={products}
         skeleton={[200, 200, 200]}
         header={
-          <Inline spread wrap>
-            <PromisePills />
+          <Inline>
+            <Column fill>
+              <PromisePills />
+            </Column>
             <SortChip
               options={SORTS.map(value => ({ value, label: t(`shop.sorts.${value}`) }))}
               value={sort}

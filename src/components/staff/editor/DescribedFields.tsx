@@ -86,7 +86,7 @@ function DescribedField(described: Described): ReactNode {
             control={control}
             name={`${name}.en`}
             label={t('staff.editor.inEnglish', { label })}
-            placeholder={t('common.optional')}
+            hint={t('common.optional')}
             multiline={described.multiline}
           />
         </Column>
