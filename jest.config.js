@@ -31,7 +31,7 @@ module.exports = {
     {
       displayName: 'phone',
       preset: 'jest-expo',
-      testMatch: ['<rootDir>/platform/**/__tests__/*.test.tsx'],
+      testMatch: ['<rootDir>/{platform,src}/**/__tests__/*.test.tsx'],
       modulePathIgnorePatterns: onNode.modulePathIgnorePatterns,
       resolver: 'react-native-worklets/jest/resolver',
       transform: { '\\.mjs$': 'babel-jest' },
