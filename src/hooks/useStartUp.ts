@@ -7,6 +7,8 @@ import { connectFirebase } from '../services/firebase/clients';
 import { followConnection } from '../stores/connection';
 import { deviceSettings } from '../stores/device';
 import { restoreDeviceStores } from '../stores/kept';
+import { overlayStore } from '../stores/overlays';
+import { showConcern } from '../stores/safety';
 import { startSession } from '../stores/session';
 import type { Platform } from '../types/platform';
 
@@ -29,7 +31,11 @@ const startUp = once(async (platform: Platform): Promise<void> => {
   await restoreDeviceStores();
   applyLanguage();
   deviceSettings.subscribe(applyLanguage);
-  await startSession(() => void platform.alerts.clear());
+  await startSession(() => {
+    overlayStore.setState({ question: null });
+    showConcern(null);
+    void platform.alerts.clear();
+  });
 });
 
 /** Says when what the phone keeps has been read. It never waits for the network. */

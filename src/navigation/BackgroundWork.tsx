@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { usePlatform } from '../context/platform';
+import { useDeletedAccountCleanup } from '../hooks/accounts/useAccountDeletion';
 import { useMailLanguage } from '../hooks/accounts/usePreferences';
 import { useHasAccess, useOwner } from '../hooks/accounts/useSession';
 import { useOutbox } from '../hooks/chat/useMessages';
@@ -45,6 +46,7 @@ function RiderWork({ uid }: { uid: string }): null {
 export function BackgroundWork(): ReactNode {
   const uid = useOwner();
   useSignInOnExpiry();
+  useDeletedAccountCleanup();
   useAlertLinks();
   useExamDeadline(uid);
   useRideWork();

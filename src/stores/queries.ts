@@ -49,14 +49,17 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Loads everything under a key again. Invalidating only joins a first load, which may predate the change, so those run once more. */
+/**
+ * Reloads every query under `queryKey`. A request that is in flight may predate the change, and
+ * Firestore shares its result with an identical request, so it must finish before the reload starts.
+ */
 export async function reloadQueries(queryKey: QueryKey): Promise<void> {
-  const firstLoads = queryClient
-    .getQueryCache()
-    .findAll({ queryKey, fetchStatus: 'fetching' })
-    .filter(query => query.state.data === undefined);
-  await queryClient.invalidateQueries({ queryKey });
-  await queryClient.invalidateQueries({ predicate: query => firstLoads.includes(query) });
+  const inFlight = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
+  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  await queryClient.invalidateQueries(
+    { predicate: query => inFlight.includes(query) },
+    { cancelRefetch: false },
+  );
 }
 
 export async function forgetQueriesOf(uid: string): Promise<void> {

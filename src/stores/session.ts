@@ -41,6 +41,7 @@ export async function startSession(onLeave: () => void): Promise<void> {
       void forgetQueriesOf(previous);
       onLeave();
     },
+    onExpiry: () => signInPrompt.setState({ expired: true }),
     async onSession(identity, account) {
       await restoreRiderStores(identity.uid);
       sessionStore.setState({ identity, account });

@@ -67,14 +67,17 @@ export const codeHandlers: Handler[] = [
   }),
 
   handle(verifyEmail, async (server, { code }, rider) => {
-    const { email } = await server.auth.getUser(rider.uid);
+    const { email, emailVerified } = await server.auth.getUser(rider.uid);
     if (!email) throw new Refusal('notFound');
+    // A retry after a lost response has a `code` that is already consumed.
+    if (emailVerified) return;
     await consumeCode(server, { channel: 'email', address: email }, code);
     // Naming the address again verifies the one that was proved, even if it was changed meanwhile.
     await server.auth.updateUser(rider.uid, { email, emailVerified: true });
   }),
 
   handle(addPhone, async (server, { phone, code }, rider) => {
+    if ((await server.auth.getUser(rider.uid)).phoneNumber === phone) return;
     await consumeCode(server, { channel: 'phone', address: phone }, code);
     await server.auth.updateUser(rider.uid, { phoneNumber: phone }).catch((error: unknown) => {
       throw hasCode(error, 'auth/phone-number-already-exists')

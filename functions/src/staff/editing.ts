@@ -46,7 +46,8 @@ async function findEntries(
 
 interface Decision {
   fields: object;
-  verb: 'created' | 'edited' | 'archived' | 'restored';
+  /** Null for the retry of an edit that is already in the audit log. */
+  verb: 'created' | 'edited' | 'archived' | 'restored' | null;
 }
 
 interface EntryChange {
@@ -72,6 +73,7 @@ async function changeEntry(
     transaction.set(before.ref, stored(decision.fields), {
       mergeFields: Object.keys(decision.fields),
     });
+    if (decision.verb === null) return;
     auditWithin(transaction, server, {
       actorId,
       action: `staff.audit.${decision.verb}`,
@@ -118,9 +120,10 @@ export const editingHandlers: Handler[] = [
       async decide(before) {
         if (![basedOn, editId].includes(editIdOf(before))) throw new Refusal('editedMeanwhile');
         const fields = await editor.fieldsOf(server, content, parseIfPresent(before, editor.doc));
+        const verb = before.exists ? 'edited' : 'created';
         return {
           fields: { ...fields, editId, archived: isArchived(before) },
-          verb: before.exists ? 'edited' : 'created',
+          verb: editIdOf(before) === editId ? null : verb,
         };
       },
     });

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { Passkey } from '../../../domain/accounts/passkeys';
 import { usePlatform } from '../../context/platform';
-import { usePasskeys } from '../../hooks/accounts/useSecurity';
+import { usePasskeys } from '../../hooks/accounts/usePasskeys';
 import { useLocale } from '../../hooks/useLocale';
 import { askFirst } from '../../stores/overlays';
 import { showAge, showTime } from '../../utils/dates';

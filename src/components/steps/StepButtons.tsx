@@ -16,7 +16,7 @@ export interface StepButtonsProps<Doc extends Tracked> extends ViewProps<Doc> {
   own?: Partial<Record<ActionOf<Doc>, () => void>>;
 }
 
-export function StepButtons<Doc extends Tracked>({
+function ButtonRow<Doc extends Tracked>({
   view,
   doc,
   steps,
@@ -45,7 +45,6 @@ export function StepButtons<Doc extends Tracked>({
       });
   };
 
-  if (steps.length === 0) return null;
   return (
     <Inline wrap style={styles.buttons}>
       {steps.map(step => {
@@ -69,6 +68,10 @@ export function StepButtons<Doc extends Tracked>({
       )}
     </Inline>
   );
+}
+
+export function StepButtons<Doc extends Tracked>(props: StepButtonsProps<Doc>): ReactNode {
+  return props.steps.length > 0 && <ButtonRow {...props} />;
 }
 
 const styles = StyleSheet.create({ buttons: { rowGap: space.sm } });

@@ -49,6 +49,8 @@ export function useCodeForm({ channel, purpose, address = '', onDone }: CodeRequ
       [addressField],
     ),
     initial: { address, code: '', newPassword: purpose === 'setPassword' ? '' : undefined },
+    // While signed out, a stored address would be shown to the next user of the device.
+    draft: purpose === 'prove' ? { part: channel, excludedFields: ['code'] } : undefined,
     send: ({ address: proven, ...proof }) =>
       (purpose === 'prove' ? proveAddress : signInWithCode)({
         to: { channel, address: proven },

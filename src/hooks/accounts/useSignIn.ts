@@ -16,6 +16,7 @@ import { useLoad, type Loadable } from '../data/useLoad';
 import { useSubmitForm, type FormOf } from '../forms/useSubmitForm';
 import { useLocale } from '../useLocale';
 import { chooseCity, useCity } from './usePreferences';
+import { useSession } from './useSession';
 
 const signInSchema = z.object({ email: emailField, password: z.string().min(1) });
 const signUpSchema = signInSchema.extend({ password: newPasswordField });
@@ -39,9 +40,11 @@ export function usePasskeySignIn(): Action {
 
 export function useWelcomeForm(): FormOf<typeof welcomeSchema> {
   const { language } = useLocale();
+  const { identity } = useSession();
   return useSubmitForm({
     schema: welcomeSchema,
     initial: { displayName: '', city: useCity(), acceptsTerms: false },
+    draft: { part: `welcome/${identity?.uid}` },
     send: welcome => finishSignUp({ ...welcome, language }).then(() => chooseCity(welcome.city)),
   });
 }

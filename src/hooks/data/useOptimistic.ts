@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { checkOnline } from '../../stores/connection';
 import { showToast } from '../../stores/overlays';
-import { queryClient } from '../../stores/queries';
+import { queryClient, reloadQueries } from '../../stores/queries';
 import { errorText } from '../../utils/errorText';
 import type { LoadOptions } from './useLoad';
 
@@ -37,7 +37,7 @@ export function useOptimistic<Data>({ key }: Pick<LoadOptions, 'key'>): Change<D
     },
     onSettled(_, error, [, , options]) {
       if (options?.reload === false ? error : queryClient.isMutating({ mutationKey: key }) === 1)
-        void queryClient.invalidateQueries(loaded);
+        void reloadQueries(key);
     },
   });
   return (...change) => mutate(change);

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object/omit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { randomUUID } from 'expo-crypto';
 import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -11,18 +12,24 @@ import { schemaResolver } from './schemaResolver';
 export interface FieldsOptions<Typed extends FieldValues, Values> {
   schema: z.ZodType<Values, Typed>;
   initial: NoInfer<Typed>;
-  /**
-   * Keeps what is typed, under the screen's path, until it is sent. With a `title` it is listed in
-   * Drafts. A `part` tells apart the forms of one screen. Never set it for passwords or codes.
-   */
-  draft?: { title?: string; part?: string };
+  /** Stores the values on the device, under the screen's path, until the form is submitted. */
+  draft?: {
+    /** Lists the draft on the Drafts screen. */
+    title?: string;
+    /** Distinguishes several forms on one screen. */
+    part?: string;
+    /** Fields that are never stored, such as passwords, codes and card numbers. */
+    excludedFields?: NoInfer<keyof Typed>[];
+  };
 }
 
 export interface Fields<Typed extends FieldValues, Values> {
   fields: UseFormReturn<Typed, unknown, Values>;
   requestId: string;
-  /** Drops the draft, and makes a new request id for whatever is typed next. */
-  finish: () => void;
+  /** Stores the current values and `requestId`, even if no field has changed. */
+  storeDraft: () => void;
+  /** Deletes the draft, and generates a new `requestId`. */
+  clearDraft: () => void;
 }
 
 export function useFields<Typed extends FieldValues, Values>({
@@ -32,34 +39,39 @@ export function useFields<Typed extends FieldValues, Values>({
 }: FieldsOptions<Typed, Values>): Fields<Typed, Values> {
   const owner = useOwner();
   const key = use(RouteContext).path + (draft?.part ? `#${draft.part}` : '');
-  const [kept] = useState(() => draft && draftsStore(owner).getState().drafts[key]);
-  const [requestId, setRequestId] = useState(() => kept?.requestId ?? randomUUID());
+  const [storedDraft] = useState(() => draft && draftsStore(owner).getState().drafts[key]);
+  const [requestId, setRequestId] = useState(() => storedDraft?.requestId ?? randomUUID());
 
   const fields = useForm<Typed, unknown, Values>({
     mode: 'onChange',
     resolver: schemaResolver(schema),
-    defaultValues: { ...initial, ...kept?.values } as DefaultValues<Typed>,
+    defaultValues: { ...initial, ...storedDraft?.values } as DefaultValues<Typed>,
   });
 
-  // A form can open on cached values. Until something is typed, it follows the fresher ones.
-  const touched = useRef(!!kept);
-  const follow = useEffectEvent(
-    () => !touched.current && !isEqual(fields.getValues(), initial) && fields.reset(initial),
-  );
+  // `initial` can come from the cache. Until a field is edited, newer values replace it.
+  const isEdited = useRef(!!storedDraft);
+  const applyInitialValues = useEffectEvent(() => {
+    if (!isEdited.current && !isEqual(fields.getValues(), initial)) fields.reset(initial);
+  });
   const initialText = JSON.stringify(initial);
-  useEffect(() => void follow(), [initialText]);
+  useEffect(() => applyInitialValues(), [initialText]);
 
-  const keep = useEffectEvent((values: Typed) => {
-    touched.current = true;
+  const storeDraft = (): void => {
     if (!draft) return;
-    if (isEqual(values, initial)) dropDraft(owner, key);
-    else saveDraft(owner, key, { values, requestId, title: draft.title });
+    const values = omit(fields.getValues(), draft.excludedFields ?? []);
+    saveDraft(owner, key, { values, requestId, title: draft.title });
+  };
+
+  const handleEdit = useEffectEvent((values: Typed) => {
+    isEdited.current = true;
+    if (draft && isEqual(values, initial)) dropDraft(owner, key);
+    else storeDraft();
   });
   useEffect(
     () =>
       fields.subscribe({
         formState: { values: true },
-        callback: ({ values, name }) => name && keep(values),
+        callback: ({ values, name }) => name && handleEdit(values),
       }),
     [fields],
   );
@@ -67,7 +79,8 @@ export function useFields<Typed extends FieldValues, Values>({
   return {
     fields,
     requestId,
-    finish() {
+    storeDraft,
+    clearDraft() {
       if (draft) dropDraft(owner, key);
       setRequestId(randomUUID());
     },

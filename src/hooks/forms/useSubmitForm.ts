@@ -20,6 +20,7 @@ export interface Submission {
 export interface SubmitForm<Typed extends FieldValues, Values> extends Submission {
   control: Control<Typed, unknown, Values>;
   fields: UseFormReturn<Typed, unknown, Values>;
+  requestId: string;
 }
 
 export type FormOf<Schema extends z.ZodType<unknown, FieldValues>> = SubmitForm<
@@ -42,15 +43,17 @@ export function useSubmitForm<Typed extends FieldValues, Values, Result>(
   const { t } = useLocale();
   const { media } = usePlatform();
   const owner = useOwner();
-  const { fields, requestId, finish } = useFields(options);
+  const { fields, requestId, storeDraft, clearDraft } = useFields(options);
 
   const action = useAction({
     ...options,
     quiet: true,
     async run(values: Values) {
+      // A prefilled form has no draft yet, and a retry after a restart must reuse `requestId`.
+      storeDraft();
       await settleUploads(media, owner, values);
       const result = await options.send(values, requestId);
-      finish();
+      clearDraft();
       releaseUploads(media, difference(mediaUrlsIn(options.initial), mediaUrlsIn(values)));
       return result;
     },
@@ -60,6 +63,7 @@ export function useSubmitForm<Typed extends FieldValues, Values, Result>(
   const invalid = isSubmitted && Object.keys(errors).length > 0;
   return {
     fields,
+    requestId,
     control: fields.control,
     submit: () => void fields.handleSubmit(values => action.start(values))(),
     pending: action.pending,

@@ -10,7 +10,7 @@ import { showToast } from '../../stores/overlays';
 import { reloadQueries } from '../../stores/queries';
 import { adoptGuestStudy, dropUnsent, studyStore, submitExam } from '../../stores/study';
 
-const RESEND_MS = 30 * SECOND;
+const RESEND_MS = 10 * SECOND;
 
 /** Submits an exam at its deadline, whichever screen is open. */
 export function useExamDeadline(owner: string): void {

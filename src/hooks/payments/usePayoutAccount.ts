@@ -27,6 +27,7 @@ export function usePayoutForm(): FormOf<typeof typedPayoutAccountSchema> {
   return useSubmitForm({
     schema: typedPayoutAccountSchema,
     initial: { method: 'bank', holder: '', number: '' },
+    draft: { excludedFields: ['number'] },
     send: sendPayoutAccount,
     refresh: [['payoutAccount']],
     onDone: useFinish(t('common.saved')),

@@ -3,7 +3,7 @@ import { isFresh } from '../../../domain/accounts/account';
 import { SECOND } from '../../../domain/core/time';
 import { SignInMethods } from '../../components/accounts/SignInMethods';
 import { Card, Note, Screen, SubmitButton, TextField, Txt } from '../../components/ui';
-import { useDeletionForm } from '../../hooks/accounts/useSecurity';
+import { useDeletionForm } from '../../hooks/accounts/useAccountDeletion';
 import { useSession } from '../../hooks/accounts/useSession';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';

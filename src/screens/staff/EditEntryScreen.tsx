@@ -52,7 +52,9 @@ function ArchiveButton({
 function Saving({ form, entry }: { form: EntryForm; entry: OpenedEntry }): ReactNode {
   const { t } = useLocale();
   const basedOn: unknown = useWatch({ control: form.control, name: 'basedOn' });
-  if (basedOn === entry.editId) return <SubmitButton form={form} label={t('common.save')} />;
+  // After a lost response, `entry.editId` is this form's own `requestId`.
+  const hasConflict = entry.editId !== basedOn && entry.editId !== form.requestId;
+  if (!hasConflict) return <SubmitButton form={form} label={t('common.save')} />;
 
   const keepMine = (): void => form.fields.setValue('basedOn', entry.editId);
   const takeTheirs = (): void => {

@@ -4,6 +4,7 @@ import {
   type Preferences,
   type Profile,
 } from '../../../domain/accounts/profile';
+import { docFeed, type Feed } from '../firebase/listen';
 import { readByIds, readDoc } from '../firebase/read';
 import { changeFields } from '../firebase/write';
 
@@ -11,6 +12,11 @@ export type ProfileContent = Pick<Profile, 'displayName' | 'city' | 'avatarUrl'>
 
 export function readProfile(uid: string): Promise<Profile> {
   return readDoc(`users/${uid}`, profileSchema);
+}
+
+/** Emits null once the account is deleted. */
+export function createProfileFeed(uid: string): Feed<Profile | null> {
+  return docFeed(`users/${uid}`, profileSchema);
 }
 
 export function saveProfile(uid: string, content: ProfileContent): Promise<void> {

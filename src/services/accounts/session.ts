@@ -6,7 +6,7 @@ import {
   type Account,
   type Identity,
 } from '../../../domain/accounts/account';
-import { Refusal } from '../../../domain/core/errors';
+import { isRefusal, Refusal } from '../../../domain/core/errors';
 import { SECOND } from '../../../domain/core/time';
 import { firebase } from '../firebase/clients';
 import { answered } from '../firebase/failures';
@@ -16,6 +16,8 @@ import { readIfPresent } from '../firebase/read';
 export interface SessionObserver {
   /** Who Auth holds now, before anything else is known of them. `chosen` is false if it just happened to the rider. */
   onUser(uid: string | null, chosen: boolean): void;
+  /** The server rejected the session during `changeSession`, which `onUser` reports as `chosen`. */
+  onExpiry(): void;
   /** The account is null until the rider has made a profile. */
   onSession(identity: Identity, account: Account | null): Promise<void>;
 }
@@ -87,7 +89,14 @@ export function watchSession(watcher: SessionObserver): void {
 export async function changeSession(change: () => Promise<unknown>): Promise<void> {
   const changing = change();
   changesUnderWay.add(changing);
-  await changing.finally(() => changesUnderWay.delete(changing));
+  try {
+    await changing;
+  } catch (error) {
+    if (isRefusal(error, 'sessionExpired')) observer?.onExpiry();
+    throw error;
+  } finally {
+    changesUnderWay.delete(changing);
+  }
   const user = firebase().auth.currentUser;
   if (user)
     await answered(review(user.uid, await readIfPresent(`accounts/${user.uid}`, accountSchema)));

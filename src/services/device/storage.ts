@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { uniq } from 'es-toolkit/array/uniq';
 
 /** The format version of everything on the phone. A new one needs a migration from each older one. */
 const FORMAT = 'v1';
@@ -29,4 +30,11 @@ export function shelf(path: string): Shelf {
 /** What one account keeps on this phone. It is never evicted, and goes when the account is deleted. */
 export function riderShelf(uid: string): Shelf {
   return shelf(`riders/${uid}`);
+}
+
+/** The `uid` of every `riderShelf` that has at least one row. */
+export async function listStoredRiderIds(): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  const riderKeys = keys.filter(key => key.startsWith(`${FORMAT}/riders/`));
+  return uniq(riderKeys.flatMap(key => key.split('/')[2] ?? []));
 }

@@ -3,19 +3,38 @@ import { queryClient, reloadQueries } from '../queries';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({ getItem: async () => null }));
 
-test('a change that is saved during a list’s first load is shown', async () => {
-  const saved = [];
-  const list = new QueryObserver(queryClient, {
+afterEach(() => queryClient.clear());
+
+/** Like Firestore, the returned function shares one request among concurrent callers. */
+function createSharedReader(serverRows) {
+  let pendingRequest;
+  return () => {
+    pendingRequest ??= new Promise(resolve => setTimeout(resolve, 10, [...serverRows])).finally(
+      () => {
+        pendingRequest = undefined;
+      },
+    );
+    return pendingRequest;
+  };
+}
+
+test.each([
+  ['first load', undefined],
+  ['refetch', []],
+])('reloadQueries returns a change that was saved during a %s', async (_, initialData) => {
+  const serverRows = [];
+  const observer = new QueryObserver(queryClient, {
     queryKey: ['comments', 'post'],
     persister: undefined,
-    queryFn: () => new Promise(resolve => setTimeout(resolve, 10, [...saved])),
+    staleTime: 0,
+    initialData,
+    queryFn: createSharedReader(serverRows),
   });
-  const leave = list.subscribe(() => undefined);
+  const unsubscribe = observer.subscribe(() => undefined);
 
-  saved.push('Lovely light');
+  serverRows.push('Lovely light');
   await reloadQueries(['comments']);
 
-  expect(list.getCurrentResult().data).toEqual(['Lovely light']);
-  leave();
-  queryClient.clear();
+  expect(observer.getCurrentResult().data).toEqual(['Lovely light']);
+  unsubscribe();
 });
