@@ -23,11 +23,18 @@ const journeys = (): Promise<void> =>
 const script = (name: string, ...rest: string[]): Promise<void> =>
   runTool('npm', ['run', '--silent', name, '--', ...rest]);
 
-/** The Firestore emulator slows down with every page that it has served, so each batch starts its own. */
-async function journeysInBatches(): Promise<void> {
-  for (const choice of ['--grep-invert', '--grep'])
-    for (const shard of ['1/2', '2/2'])
-      await script('test:e2e', choice, '@screens', '--shard', shard);
+/**
+ * Playwright arguments for each batch. The Firestore emulator never releases the listeners of a
+ * dropped connection, and slows down as they accumulate, so each batch starts its own emulators.
+ */
+const JOURNEY_BATCHES = [
+  ['--grep-invert', '@screens|@faults'],
+  ...['1/4', '2/4', '3/4', '4/4'].map(shard => ['--grep', '@faults', '--shard', shard]),
+  ['--grep', '@screens'],
+];
+
+async function runJourneyBatches(): Promise<void> {
+  for (const playwrightArgs of JOURNEY_BATCHES) await script('test:e2e', ...playwrightArgs);
 }
 
 async function onEmulators(work: () => Promise<void>): Promise<void> {
@@ -45,11 +52,11 @@ async function everything(): Promise<void> {
   await step('Unused code', () => runTool('knip', []));
   await step('Unit tests', () => script('test:unit'));
   await script('test:server');
-  await journeysInBatches();
+  await runJourneyBatches();
 }
 
 main(() => {
   if (part === 'server') return onEmulators(() => startEmulators().then(serverTests));
   if (part !== 'e2e') return everything();
-  return args.length > 0 ? onEmulators(() => startDemoStack().then(journeys)) : journeysInBatches();
+  return args.length > 0 ? onEmulators(() => startDemoStack().then(journeys)) : runJourneyBatches();
 });

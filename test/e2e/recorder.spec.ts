@@ -4,7 +4,8 @@ import { HOUR, MINUTE } from '../../domain/core/time';
 import { uploadRide } from '../../domain/rides/track';
 import { backdated, rideBy } from '../support/rides';
 import { backEnd, expect, test } from './support/journey';
-import { countOf, openRecorder, recordAndSave, ride, storedFixRows } from './support/riding';
+import { openRecorder, recordAndSave, ride, storedFixRows } from './support/riding';
+import { countDocuments } from './support/serverState';
 
 test.describe('@rides', () => {
   test('@check-09 a ride in airplane mode is kept, uploads on reconnect, and adds its 2 km', async ({
@@ -19,7 +20,7 @@ test.describe('@rides', () => {
     await phone.restart();
     await phone.tap(/\b2 km.*To upload/);
     await phone.sees('2.00 km');
-    expect(await countOf('tracks', rider)).toBe(1);
+    expect(await countDocuments('tracks', { userId: rider.uid })).toBe(1);
 
     await phone.tap('Back');
     await phone.goOnline();

@@ -4,7 +4,7 @@ import { DAY } from '../../domain/core/time';
 import { deleteRide, uploadRide } from '../../domain/rides/track';
 import { backdated, newRoute, rideBy } from '../support/rides';
 import { backEnd, expect, test } from './support/journey';
-import { countOf } from './support/riding';
+import { countDocuments } from './support/serverState';
 
 const { server } = backEnd;
 
@@ -24,7 +24,7 @@ test.describe('@rides', () => {
     phone.expectRefusals();
     await phone.tap('Check in');
     await phone.sees('already checked in here today');
-    expect(await countOf('checkIns', rider)).toBe(1);
+    expect(await countDocuments('checkIns', { userId: rider.uid })).toBe(1);
   });
 
   test('a route is found nearby, looked over, saved and shared', async ({ phone, page }) => {

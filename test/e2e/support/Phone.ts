@@ -1,5 +1,5 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-import { signInAs } from '../../../dev/browser/browser';
+import { expect, type Locator, type Page, type Request, type Route } from '@playwright/test';
+import { loadPage, signInAs, unmountApp } from '../../../dev/browser/browser';
 import { currentPorts } from '../../../dev/stack/environment';
 import { jpeg } from '../../support/makers';
 
@@ -9,6 +9,16 @@ const isBackEnd = (url: URL) =>
 const NETWORK_ERRORS = /net::ERR_|Could not reach Cloud Firestore/;
 /** A page that unloads ends its Firestore channel, which a busy emulator sometimes refuses. */
 const REFUSED_GOODBYE = /status of 400 .*\/channel\?.*TYPE=terminate/;
+
+/** The callable, a Firestore transaction commit, and the Firestore write stream that `addDoc` uses. */
+const WRITE_URL = /\/api$|documents:commit|Firestore\/Write\/channel/;
+
+function isRequestTo(endpoint: string, request: Request) {
+  const body = request.postData() ?? '';
+  return [`"name":"${endpoint}"`, `/${endpoint}/`, encodeURIComponent(`/${endpoint}/`)].some(
+    marker => body.includes(marker),
+  );
+}
 
 /** One rider's phone. It finds things as a screen reader does, by role and name. */
 export class Phone {
@@ -40,11 +50,12 @@ export class Phone {
   }
 
   open(path: string) {
-    return this.page.goto(path);
+    return loadPage(this.page, path);
   }
 
-  restart() {
-    return this.page.reload();
+  async restart() {
+    await unmountApp(this.page);
+    await this.page.reload();
   }
 
   async signIn(rider: { uid: string }, path?: string) {
@@ -63,6 +74,10 @@ export class Phone {
 
   button(name: string | RegExp) {
     return this.find('button', name);
+  }
+
+  getSheetButton(name: string) {
+    return this.find('button', name, this.find('dialog'));
   }
 
   tap(name: string | RegExp) {
@@ -118,6 +133,13 @@ export class Phone {
     );
   }
 
+  /** Adds photos, and waits until they are uploaded. */
+  async uploadPhotos(count: number) {
+    await this.addPhotos(count);
+    await expect(this.button(`Remove photo ${count}`).first()).toBeVisible();
+    await expect(this.page.getByLabel(/^Uploading photo/)).toHaveCount(0);
+  }
+
   /** Airplane mode. The app itself still starts, as an installed one does. */
   async goOffline() {
     this.expectErrors(NETWORK_ERRORS);
@@ -130,18 +152,26 @@ export class Phone {
     await this.page.evaluate(() => window.hairpinDev.setAirplaneMode(false));
   }
 
-  /** Lets the next request that holds `text`, such as a call's name, reach the server, and loses the answer. */
-  async loseNextAnswer(text: string) {
+  /**
+   * Runs `trigger`, and returns the route of the first write to `endpoint`, which is the name of a
+   * callable or of a collection. The request stays pending until the caller handles the route.
+   */
+  async interceptRequest(endpoint: string, trigger: () => Promise<unknown>) {
     this.expectErrors(NETWORK_ERRORS);
-    let lost = false;
-    await this.page.route(
-      url => isBackEnd(url) && !url.pathname.includes('/channel'),
-      async route => {
-        if (lost || !route.request().postData()?.includes(text)) return route.fallback();
-        lost = true;
-        await route.fetch();
-        await route.abort();
-      },
-    );
+    let interceptedRoute: Route | undefined;
+    await this.page.route(WRITE_URL, route => {
+      if (interceptedRoute || !isRequestTo(endpoint, route.request())) return route.fallback();
+      interceptedRoute = route;
+    });
+    await trigger();
+    await expect.poll(() => interceptedRoute !== undefined, `request to ${endpoint}`).toBe(true);
+    return interceptedRoute;
+  }
+
+  /** Runs `trigger`, lets its write to `endpoint` commit, and resets the connection before the response. */
+  async dropResponse(endpoint: string, trigger: () => Promise<unknown>) {
+    const route = await this.interceptRequest(endpoint, trigger);
+    await expect(await route.fetch()).toBeOK();
+    await route.abort('connectionreset');
   }
 }

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { contextOptions } from '../../../dev/browser/browser';
+import { contextOptions, unmountApp } from '../../../dev/browser/browser';
 import { control } from '../../../dev/control';
 import { emulatedServer } from '../../../dev/functions/emulatedServer';
 import { callAs } from '../../../dev/seed/seeding';
@@ -23,10 +23,10 @@ export const backEnd = {
     (await control(ports)).outbox.filter(message => message.to === address),
 };
 
-async function switchOff(phones: Phone[], { status }) {
+async function tearDownPhones(phones: Phone[], { status }) {
   const errors = phones.flatMap(phone => phone.undeclaredErrors());
-  // Unloading ends a page's listeners, which the emulator would otherwise go on serving.
-  if (status === 'passed') await Promise.allSettled(phones.map(phone => phone.open('about:blank')));
+  // A failed test keeps its screen for the screenshot.
+  if (status === 'passed') await Promise.allSettled(phones.map(phone => unmountApp(phone.page)));
   expect(errors).toEqual([]);
 }
 
@@ -36,7 +36,7 @@ export const test = base.extend<{ phone: Phone; newPhone: () => Promise<Phone> }
     // This waits until the emulator answers.
     await server.db.doc('catalogue/manifest').get();
     await use(phone);
-    await switchOff([phone], testInfo);
+    await tearDownPhones([phone], testInfo);
   },
 
   async newPhone({ browser, baseURL }, use, testInfo) {
@@ -45,7 +45,7 @@ export const test = base.extend<{ phone: Phone; newPhone: () => Promise<Phone> }
       phones.push(new Phone(await browser.newPage({ ...contextOptions(), baseURL })));
       return phones.at(-1);
     });
-    await switchOff(phones, testInfo).finally(() =>
+    await tearDownPhones(phones, testInfo).finally(() =>
       Promise.all(phones.map(phone => phone.page.close())),
     );
   },

@@ -5,7 +5,6 @@ import { backdated } from '../../support/rides';
 import { backEnd, expect } from './journey';
 import type { Phone } from './Phone';
 
-const { db } = backEnd.server;
 const milestone = (km: number) => shifted({ lat: 30, lng: 114 }, km * 1000, 0);
 
 /** A new rider at the recorder, on a phone whose clock leaves time for a ride before now. */
@@ -29,10 +28,6 @@ export async function recordAndSave(phone: Phone, km: number) {
   await ride(phone, 0, km);
   await phone.tap('Stop');
   await phone.tap('Save ride');
-}
-
-export async function countOf(collection: string, { uid }) {
-  return (await db.collection(collection).where('userId', '==', uid).get()).size;
 }
 
 export function storedFixRows(phone: Phone) {
