@@ -1,6 +1,6 @@
-import { partition } from 'es-toolkit/array/partition';
+import { union } from 'es-toolkit/array/union';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { termsMatcher, wordsOf } from '../input/words';
+import { wordsOf } from '../input/words';
 import type { Catalogue, Order } from './catalogue';
 import type { BrandCard, ModelCard } from './published';
 
@@ -24,21 +24,30 @@ function respaced(brands: readonly BrandCard[], words: readonly string[]): strin
   return [first, ...rest];
 }
 
+function filterBySubstrings<Item extends { terms: string }>(
+  items: readonly Item[],
+  substrings: string[],
+): readonly Item[] {
+  let matches = items;
+  for (const substring of substrings)
+    matches = matches.filter(item => item.terms.includes(substring));
+  return matches;
+}
+
 /** The items in which every word is the prefix of a term, with whole-word matches first. */
 function findMatches<Item extends { terms: string }>(
   items: readonly Item[],
   words: string[],
 ): Item[] {
-  let prefixMatches = items;
-  for (const word of words) {
-    const prefix = ` ${word}`;
-    prefixMatches = prefixMatches.filter(item => item.terms.includes(prefix));
-  }
-  const matchesWholeWords = termsMatcher(words, true);
-  const [wholeMatches, partialMatches] = partition(prefixMatches, item =>
-    matchesWholeWords(item.terms),
+  const prefixMatches = filterBySubstrings(
+    items,
+    words.map(word => ` ${word}`),
   );
-  return wholeMatches.concat(partialMatches);
+  const wholeMatches = filterBySubstrings(
+    prefixMatches,
+    words.map(word => ` ${word} `),
+  );
+  return union(wholeMatches, prefixMatches);
 }
 
 export function searchCatalogue(catalogue: Catalogue, query: string): CatalogueHits {

@@ -18,15 +18,3 @@ export function wordsOf(text: string): string[] {
 export function packTerms(words: Iterable<string>): string {
   return ` ${[...new Set(words)].join(' ')} `;
 }
-
-/** A test for packed terms: does every word begin one of them or, with `whole`, equal one? */
-export function termsMatcher(words: readonly string[], whole = false): (terms: string) => boolean {
-  const needles = words.map(word => (whole ? ` ${word} ` : ` ${word}`));
-  return terms => {
-    // Runs per model per keystroke, and an indexed loop is the cheapest one without a JIT.
-    for (let index = 0; index < needles.length; index++) {
-      if (!terms.includes(needles[index] as string)) return false;
-    }
-    return true;
-  };
-}
