@@ -16,7 +16,7 @@ export interface FieldsOptions<Typed extends FieldValues, Values> {
   draft?: {
     /** Lists the draft on the Drafts screen. */
     title?: string;
-    /** Distinguishes several forms on one screen. */
+    /** Distinguishes forms on one screen. A sheet has no path, so there it must include the document id. */
     part?: string;
     /** Fields that are never stored, such as passwords, codes and card numbers. */
     excludedFields?: NoInfer<keyof Typed>[];

@@ -80,7 +80,7 @@ export function usePriceCutForm(
       because('priceNotLower', { price: yuan(asked) }, 'price'),
     ),
     initial: { price: '' },
-    draft: { part: 'cutPrice' },
+    draft: { part: `${id}/cutPrice` },
     send: ({ price }) => sendPriceCut(id, price),
     refresh: [['listings']],
     onDone,

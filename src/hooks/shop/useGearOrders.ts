@@ -49,7 +49,7 @@ export function useReturnForm(order: GearOrder, onDone: () => void): FormOf<type
   return useSubmitForm({
     schema: returnSchema,
     initial: { quantities: order.items.map(returnable) },
-    draft: { part: `askReturn/${order.version}` },
+    draft: { part: `${order.id}/askReturn/${order.version}` },
     send: ({ quantities }) => sendReturn(order, quantities),
     refresh: [['gearOrders']],
     onDone,

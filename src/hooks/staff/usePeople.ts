@@ -39,7 +39,7 @@ export function useStandingForm(
       [word],
     ),
     initial: { reason: '', word: '' },
-    draft: { part: change, excludedFields: ['word'] },
+    draft: { part: `${uid}/${change}`, excludedFields: ['word'] },
     send: ({ reason }) => sendStanding({ uid, change, reason }),
     refresh: [['people'], ['auditLog']],
     onDone,

@@ -1,5 +1,6 @@
 import { community } from '../support/community';
 import { backEnd, expect, test } from '../support/journey';
+import { market } from '../support/market';
 import { made as merchants, TYPED_CONTACT } from '../support/merchants';
 import { countDocuments } from '../support/serverState';
 
@@ -36,6 +37,18 @@ test.describe('@faults drafts', () => {
     expect(await community.where('posts', 'userId', rider.uid)).toMatchObject([
       { text: 'Second version' },
     ]);
+  });
+
+  test('a sheet’s draft does not prefill the same sheet of another document', async ({ phone }) => {
+    const firstListing = await market.newListing();
+    const secondListing = await market.newListing({}, firstListing);
+    await phone.signIn(firstListing.seller, `/listings/${firstListing.id}`);
+    await phone.tap('Cut price');
+    await phone.fill({ 'New price': '14000' });
+
+    await phone.open(`/listings/${secondListing.id}`);
+    await phone.tap('Cut price');
+    await expect(phone.field('New price')).toHaveValue('');
   });
 
   test('a card number is never stored on the device', async ({ phone, page }) => {
