@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { nameIn, type Language } from '../core/language';
 import { cardsOf, type BrandCard, type CataloguePart, type ModelCard } from './published';
 
@@ -11,6 +12,8 @@ export interface Catalogue {
   modelById: ReadonlyMap<string, ModelCard>;
   /** Sorts once per `order` function, so pass a constant. */
   orderedBy(order: Order): readonly ModelCard[];
+  /** The models with a term that starts with `prefix`, shortest name first. Results are memoized. */
+  findByTermPrefix(prefix: string): readonly ModelCard[];
 }
 
 const POSITIONS = 2 ** 16;
@@ -30,7 +33,14 @@ function sortBy(models: readonly ModelCard[], order: Order): ModelCard[] {
 export function openCatalogue(whole: CataloguePart): Catalogue {
   const models = cardsOf(whole);
   const orders = new Map<Order, ModelCard[]>();
+  // Each prefix filters the result of the next shorter one, so only a first character scans every model.
+  const findByTermPrefix: Catalogue['findByTermPrefix'] = memoize((prefix: string) => {
+    if (prefix === '') return sortBy(models, model => model.name.length);
+    const substring = ` ${prefix}`;
+    return findByTermPrefix(prefix.slice(0, -1)).filter(model => model.terms.includes(substring));
+  });
   return {
+    findByTermPrefix,
     brands: whole.brands,
     models,
     modelById: new Map(models.map(model => [model.id, model])),

@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit/array/union';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { wordsOf } from '../input/words';
-import type { Catalogue, Order } from './catalogue';
+import type { Catalogue } from './catalogue';
 import type { BrandCard, ModelCard } from './published';
 
 const MAX_QUERY_LENGTH = 60;
@@ -10,8 +10,6 @@ export interface CatalogueHits {
   brands: BrandCard[];
   models: ModelCard[];
 }
-
-const shortestName: Order = model => model.name.length;
 
 /** The query with its spaces moved to where a brand ends: `cf moto`, `hondacb400`. */
 function respaced(brands: readonly BrandCard[], words: readonly string[]): string[] {
@@ -53,7 +51,7 @@ function findMatches<Item extends { terms: string }>(
 export function searchCatalogue(catalogue: Catalogue, query: string): CatalogueHits {
   const hitsFor = (words: string[]): CatalogueHits => ({
     brands: findMatches(catalogue.brands, words),
-    models: findMatches(catalogue.orderedBy(shortestName), words),
+    models: findMatches(catalogue.findByTermPrefix(words[0] ?? ''), words),
   });
   const typed = wordsOf(query.slice(0, MAX_QUERY_LENGTH));
   if (typed.length === 0) return { brands: [], models: [] };
