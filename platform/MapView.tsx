@@ -83,7 +83,7 @@ export function MapView({
         </Marker>
       ))}
       {me && (
-        <Marker coordinate={toMap(me)} anchor={CENTRED} zIndex={3}>
+        <Marker coordinate={toMap(me)} anchor={CENTRED} zIndex={0}>
           <View style={[styles.me, { backgroundColor: palette.line, borderColor: palette.rim }]} />
         </Marker>
       )}

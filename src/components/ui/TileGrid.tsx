@@ -16,18 +16,19 @@ export interface Tile {
 /** Ways in to other screens: up to five in a row, and more than that in rows of four. */
 export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactNode {
   const columnCount = tiles.length <= 5 ? tiles.length : 4;
+  const isCompact = columnCount === 5;
   const width = `${100 / columnCount}%` as const;
   return (
     <View style={styles.grid}>
       {tiles.map(({ label, icon: Icon, onPress, count = 0 }) => (
         <Tap key={label} aria-label={label} onPress={onPress} style={[styles.tile, { width }]}>
-          <View style={styles.plate}>
+          <View style={[styles.plate, isCompact && styles.compactPlate]}>
             <Icon size={24} color={colors.accent} strokeWidth={1.8} />
             <View style={styles.count}>
               <CountBadge count={count} />
             </View>
           </View>
-          <Txt kind="tag" centered style={columnCount === 5 && styles.compactLabel}>
+          <Txt kind="tag" centered style={isCompact && styles.compactLabel}>
             {label}
           </Txt>
         </Tap>
@@ -42,12 +43,12 @@ const styles = StyleSheet.create({
   plate: {
     ...panel,
     width: 54,
-    maxWidth: '78%',
-    aspectRatio: 1,
+    height: 54,
     borderRadius: radii.shelf,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compactPlate: { width: 48, height: 48 },
   compactLabel: { fontSize: 11 },
   count: { position: 'absolute', top: -4, right: -4 },
 });
