@@ -8,9 +8,9 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { Mutex } from 'es-toolkit/promise/mutex';
 import { escape } from 'es-toolkit/string/escape';
 import { Platform } from 'react-native';
+import { createSerialQueue } from '../domain/core/serialQueue';
 import type { Alerts, LocalAlert, TimedAlert } from '../src/types/platform';
 
 const isAllowed = ({ authorizationStatus }: NotificationSettings): boolean =>
@@ -60,7 +60,7 @@ async function reschedule(prefix: string, alerts: readonly TimedAlert[]): Promis
 /** Call it from the entry: Notifee wants its background handler before any screen exists. */
 export function notifeeAlerts(): Alerts {
   let open: ((link: string) => void) | undefined;
-  const scheduling = new Mutex();
+  const enqueue = createSerialQueue();
   const follow = (notification: Notification | undefined): void => {
     const link = notification?.data?.link;
     if (typeof link === 'string') open?.(link);
@@ -74,10 +74,7 @@ export function notifeeAlerts(): Alerts {
     allowed: async () => isAllowed(await notifee.getNotificationSettings()),
     ask: async () => isAllowed(await notifee.requestPermission()),
     show: async alert => void (await notifee.displayNotification(await prepared(alert))),
-    async schedule(group, alerts) {
-      await scheduling.acquire();
-      await reschedule(`${group}/`, alerts).finally(() => scheduling.release());
-    },
+    schedule: (group, alerts) => enqueue(() => reschedule(`${group}/`, alerts)),
     clear: () => notifee.cancelAllNotifications(),
     onOpen(listener) {
       open = listener;

@@ -23,7 +23,7 @@ import {
   type UnsentRide,
 } from '../../services/rides/logbook';
 import type { FixReceiver } from '../../types/places';
-import { createQueue } from '../../utils/inTurn';
+import { createSerialQueue } from '../../../domain/core/serialQueue';
 
 export interface RecorderState extends Logbook {
   /** Whose logbook is open. */
@@ -57,7 +57,7 @@ export interface RecorderNeeds {
 
 /** Every step runs in turn, and is on the phone's storage before the store shows it. */
 export function createRecorder({ deviceRows, rowsOf, now }: RecorderNeeds): Recorder {
-  const inTurn = createQueue();
+  const enqueue = createSerialQueue();
   let odometer = odometerAfter([]);
   let append: AppendFixes | undefined;
   const store = createStore<RecorderState>(() => ({
@@ -132,22 +132,22 @@ export function createRecorder({ deviceRows, rowsOf, now }: RecorderNeeds): Reco
 
   return {
     store,
-    pause: () => inTurn(pause),
+    pause: () => enqueue(pause),
     receive: batch =>
-      inTurn(async () => {
+      enqueue(async () => {
         const { current } = await restored();
         if (current) await keep(current, batch);
         return !!current && isRunning(current.spans);
       }),
     openFor: uid =>
-      inTurn(async () => {
+      enqueue(async () => {
         if ((await restored()).owner === uid) return;
         await pause();
         await deviceRows.setItem('recorderOwner', uid);
         await open(uid);
       }),
     record: newId =>
-      inTurn(async () => {
+      enqueue(async () => {
         const { owner, current } = await restored();
         if (!owner) throw new Refusal('signInNeeded');
         const ride = { id: current?.id ?? newId, spans: resumedAt(current?.spans ?? [], now()) };
@@ -155,7 +155,7 @@ export function createRecorder({ deviceRows, rowsOf, now }: RecorderNeeds): Reco
         await change(owner, () => ({ current: ride }));
       }),
     save: () =>
-      inTurn(async () => {
+      enqueue(async () => {
         await pause();
         const { owner, current } = store.getState();
         if (!owner || !current) return;
@@ -165,19 +165,19 @@ export function createRecorder({ deviceRows, rowsOf, now }: RecorderNeeds): Reco
         await change(owner, ({ unsent }) => ({ current: null, unsent: [...unsent, saved] }));
       }),
     read: (uid, rideId) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const { current, unsent } = await readLogbook(rowsOf(uid));
         const ride = [current, ...unsent].find(held => held?.id === rideId);
         return ride ? segmentsFor(uid, ride) : null;
       }),
     mark: (uid, rideId, state) =>
-      inTurn(() =>
+      enqueue(() =>
         change(uid, ({ unsent }) => ({
           unsent: unsent.map(ride => (ride.id === rideId ? { ...ride, ...state } : ride)),
         })),
       ),
     forget: (uid, rideId) =>
-      inTurn(async () => {
+      enqueue(async () => {
         await change(uid, ({ current, unsent }) => ({
           current: current?.id === rideId ? null : current,
           unsent: unsent.filter(ride => ride.id !== rideId),

@@ -3,13 +3,13 @@ import { RIDE_REFUSALS } from '../../../domain/rides/errors';
 import { measureRide, type RideMeasure } from '../../../domain/rides/measure';
 import type { UnsentRide } from '../../services/rides/logbook';
 import { readTrack, removeTrack, sendTrack } from '../../services/rides/tracks';
-import { createQueue } from '../../utils/inTurn';
+import { createSerialQueue } from '../../../domain/core/serialQueue';
 import { checkOnline } from '../connection';
 import { forgetQueriesOf, reloadQueries } from '../queries';
 import { recorder } from './recorder';
 
 // Uploads and deletions take turns, so that a ride cannot arrive after it was deleted.
-const inTurn = createQueue();
+const enqueue = createSerialQueue();
 
 function unsentRide(uid: string, rideId: string): UnsentRide | undefined {
   const { owner, unsent } = recorder.store.getState();
@@ -24,7 +24,7 @@ function refreshTotals(): Promise<void> {
 
 /** The phone lets go of a ride only once the server has said that it has it. */
 export function uploadSavedRide(uid: string, rideId: string): Promise<void> {
-  return inTurn(async () => {
+  return enqueue(async () => {
     checkOnline();
     const segments = unsentRide(uid, rideId) && (await recorder.read(uid, rideId));
     if (!segments) return;
@@ -45,7 +45,7 @@ export function uploadSavedRide(uid: string, rideId: string): Promise<void> {
 }
 
 export function deleteSavedRide(uid: string, rideId: string): Promise<void> {
-  return inTurn(async () => {
+  return enqueue(async () => {
     if (unsentRide(uid, rideId)?.offered !== false) {
       checkOnline();
       await removeTrack(rideId);
