@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit/function/noop';
 import { checkOnline } from '../../stores/connection';
 import { showToast } from '../../stores/overlays';
 import { queryClient, reloadQueries } from '../../stores/queries';
@@ -23,12 +24,17 @@ export function useOptimistic<Data>({ key }: Pick<LoadOptions, 'key'>): Change<D
       checkOnline();
       await save();
     },
-    async onMutate([show]) {
-      await queryClient.cancelQueries(loaded);
+    onMutate([show]) {
+      const applyChange = (): void => {
+        queryClient.setQueriesData<Data>(loaded, current =>
+          current === undefined ? current : show(current),
+        );
+      };
       const before = queryClient.getQueriesData<Data>(loaded);
-      queryClient.setQueriesData<Data>(loaded, current =>
-        current === undefined ? current : show(current),
-      );
+      applyChange();
+      // A response that is in flight may predate the change, so `show` must be idempotent.
+      const inFlight = queryClient.getQueryCache().findAll({ ...loaded, fetchStatus: 'fetching' });
+      for (const query of inFlight) query.promise?.then(applyChange, noop);
       return before;
     },
     onError(error, _, before) {
