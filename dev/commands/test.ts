@@ -30,7 +30,7 @@ const script = (name: string, ...rest: string[]): Promise<void> =>
 const JOURNEY_BATCHES = [
   ['--grep-invert', '@screens|@faults'],
   ...['1/4', '2/4', '3/4', '4/4'].map(shard => ['--grep', '@faults', '--shard', shard]),
-  ['--grep', '@screens'],
+  ...['1/2', '2/2'].map(shard => ['--grep', '@screens', '--shard', shard]),
 ];
 
 async function runJourneyBatches(): Promise<void> {
